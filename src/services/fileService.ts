@@ -1,0 +1,19 @@
+export interface ExportFile {
+  fileName: string;
+  mimeType: string;
+  contents: string;
+}
+
+export interface PickedFile {
+  sizeBytes: number;
+  /** Reads the file as UTF-8. */
+  readText(): Promise<string>;
+}
+
+export interface FileService {
+  /** Writes the file to the cache directory and opens the share sheet. */
+  shareFile(file: ExportFile): Promise<'shared' | 'cancelled'>;
+  /** Opens the document picker. Resolves with null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  deleteCachedFiles(): Promise<void>;
+}
