@@ -1,0 +1,33 @@
+import { groupThousands } from '../numberText';
+import { CENTS_PER_DOLLAR, type Cents } from './cents';
+
+/** 128050 gives "$1,280" and ".50". */
+export function splitMoney(cents: Cents): { whole: string; fraction: string } {
+  const absoluteCents = Math.abs(cents);
+  const dollars = Math.floor(absoluteCents / CENTS_PER_DOLLAR);
+  return {
+    whole: `${cents < 0 ? '−' : ''}$${groupThousands(dollars)}`,
+    fraction: `.${String(absoluteCents % CENTS_PER_DOLLAR).padStart(2, '0')}`,
+  };
+}
+
+/** "$1,280.50" or "−$14.62" */
+export function formatMoney(cents: Cents): string {
+  const { whole, fraction } = splitMoney(cents);
+  return whole + fraction;
+}
+
+/** "+$14.62", "−$14.62" or "$0.00" */
+export function formatSignedMoney(cents: Cents): string {
+  return `${cents > 0 ? '+' : ''}${formatMoney(cents)}`;
+}
+
+/** "$25,000", rounded to the nearest dollar. */
+export function formatWholeDollars(cents: Cents): string {
+  return splitMoney(Math.round(cents / CENTS_PER_DOLLAR) * CENTS_PER_DOLLAR).whole;
+}
+
+/** "1280.50", for input fields and CSV cells. */
+export function formatPlainMoney(cents: Cents): string {
+  return (cents / CENTS_PER_DOLLAR).toFixed(2);
+}
