@@ -1,0 +1,55 @@
+import { succeed } from '../../domain/result';
+import type { NotificationService } from '../../services/notificationService';
+import type { StateAccess } from '../actionContext';
+import type { RunAction } from '../actionRunner';
+import { logFailure } from '../sync/logFailure';
+import { startShift } from './runningShiftActions';
+import { storeDefaultPayRules, updateDeviceState } from './settingsActions';
+
+/** Actions that follow the device and its notifications rather than a form. */
+export function createDeviceActions(
+  runAction: RunAction,
+  { setState }: StateAccess,
+  notifications: NotificationService,
+) {
+  /** Setting the state also republishes the snapshot and reconciles the reminders. */
+  async function refreshNotificationStatus(): Promise<void> {
+    await notifications
+      .getStatus()
+      .then(notificationStatus => setState({ notificationStatus }), logFailure('getStatus'));
+  }
+
+  return {
+    /** Loads the stored data and the notification status. */
+    async initialize(): Promise<void> {
+      await Promise.all([runAction(storeDefaultPayRules), refreshNotificationStatus()]);
+    },
+
+    /** For each return to the foreground: the zone, unreadable data and the permission. */
+    async refreshDeviceState(): Promise<void> {
+      // The action runner rereads the first two before any action, so an empty one suffices.
+      await runAction(async () => succeed(null));
+      await refreshNotificationStatus();
+    },
+
+    async requestNotificationPermission(): Promise<void> {
+      await notifications.requestPermission().catch(logFailure('requestPermission'));
+      await refreshNotificationStatus();
+      await runAction(context =>
+        updateDeviceState(context, { hasRequestedNotificationPermission: true }),
+      );
+    },
+
+    /** A reminder's "Start shift". On failure the app repeats the request and shows the outcome. */
+    async startShiftFromNotification(shiftId: string): Promise<void> {
+      const result = await runAction(context => startShift(context, { shiftId }));
+      if (!result.ok) {
+        setState({ requestedStartShiftId: shiftId });
+      }
+    },
+
+    clearRequestedStart: () => setState({ requestedStartShiftId: null }),
+
+    clearStorageNotice: () => setState({ storageNotice: null }),
+  };
+}
