@@ -1,7 +1,9 @@
 import moment from 'moment-timezone';
 import { createEmptyAppData } from '../src/domain/entities/appData';
 import { buildShift } from '../src/domain/entities/shift';
+import { DEFAULT_TAX_SETTINGS } from '../src/domain/entities/taxSettings';
 import { groupShiftsByMonth } from '../src/domain/shifts/shiftsByMonth';
+import { findTaxTable } from '../src/domain/tax/taxTables';
 
 export const DENVER = 'America/Denver';
 export const MINUTE = 60;
@@ -72,5 +74,16 @@ export function buildAppData({
     preferences: { ...empty.preferences, isPayScheduleConfirmed: true, ...preferences },
     deviceState: { ...empty.deviceState, ...deviceState },
     ...lists,
+  };
+}
+
+/** The first biweekly paycheck of 2027, with no pre-tax deductions. */
+export function buildTaxContext(taxSettings = {}) {
+  return {
+    taxSettings: { ...DEFAULT_TAX_SETTINGS, ...taxSettings },
+    preTaxDeductions: [],
+    taxTable: findTaxTable(2027),
+    periodsPerYear: 26,
+    yearToDateFicaWagesCents: 0,
   };
 }

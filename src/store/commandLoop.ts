@@ -1,8 +1,10 @@
 import { commandSchema } from '../domain/entities/command';
+import { fail } from '../domain/result';
 import { buildErrorReply, UNKNOWN_COMMAND_REPLY } from '../domain/system/voiceReplies';
 import type { SystemBridge } from '../services/systemBridge';
 import type { AppStore } from './appStore';
 import { selectRunningShift } from './selectors/shiftSelectors';
+import { logFailure } from './sync/logFailure';
 
 const envelopeSchema = commandSchema.pick({ commandId: true });
 
@@ -11,7 +13,11 @@ async function getReply(store: AppStore, message: unknown): Promise<string> {
   if (!command) {
     return UNKNOWN_COMMAND_REPLY;
   }
-  const result = await store.actions.handleCommand(command);
+  // A command that throws is answered too; left in the queue, it would block every later one.
+  const result = await store.actions.handleCommand(command).catch(error => {
+    logFailure('handleCommand')(error);
+    return fail('writeFailed');
+  });
   return result.ok
     ? result.value
     : buildErrorReply(result.error, command, selectRunningShift(store.getState()));
