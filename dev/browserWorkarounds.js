@@ -1,0 +1,47 @@
+import { BackHandler, Dimensions, StyleSheet, Text, TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+/** Makes the Escape key act as Android's back button. */
+function emulateBackButton() {
+  const handlers = new Set();
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  };
+  document.addEventListener(
+    'keydown',
+    event => event.key === 'Escape' && [...handlers].reverse().some(handler => handler()),
+    { capture: true },
+  );
+}
+
+/** Scales text as a phone's text size setting does. */
+function emulateFontScale(fontScale) {
+  const getDimensions = Dimensions.get;
+  Dimensions.get = name => Object.assign(getDimensions(name), { fontScale });
+
+  for (const Component of [Text, TextInput]) {
+    const { render } = Component;
+    Component.render = (props, ref) => {
+      const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
+      const scale = Math.min(fontScale, maxScale || Infinity);
+      const { fontSize, lineHeight } = StyleSheet.flatten(props.style);
+      const scaledStyle = [
+        fontSize && { fontSize: fontSize * scale },
+        lineHeight && { lineHeight: lineHeight * scale },
+      ];
+      return render({ ...props, style: [props.style, scaledStyle] }, ref);
+    };
+  }
+}
+
+export function installBrowserWorkarounds({ fontScale }) {
+  // Hides inactive tabs, which would otherwise stay focusable behind the active one.
+  enableScreens();
+  // BottomSheetTextInput calls this on blur; react-native-web has only its former name.
+  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  emulateBackButton();
+  if (fontScale !== 1) {
+    emulateFontScale(fontScale);
+  }
+}

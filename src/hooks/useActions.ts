@@ -1,0 +1,6 @@
+import type { AppActions } from '../store/appStore';
+import { useAppDependencies } from './appContext';
+
+export function useActions(): AppActions {
+  return useAppDependencies().store.actions;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../../ui';
+
+export function NowScreen() {
+  return <TabScreen title="Now" />;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../../ui';
+
+export function PayScreen() {
+  return <TabScreen title="Pay" />;
+}

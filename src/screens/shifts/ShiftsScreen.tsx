@@ -1,0 +1,5 @@
+import { TabScreen } from '../../ui';
+
+export function ShiftsScreen() {
+  return <TabScreen title="Shifts" />;
+}

@@ -1,0 +1,10 @@
+export function createFakeHapticsService() {
+  const triggered = [];
+  return {
+    trigger(feedback) {
+      triggered.push(feedback);
+    },
+
+    getTriggered: () => triggered,
+  };
+}

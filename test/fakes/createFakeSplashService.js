@@ -1,0 +1,10 @@
+export function createFakeSplashService() {
+  let isVisible = true;
+  return {
+    async hide() {
+      isVisible = false;
+    },
+
+    isVisible: () => isVisible,
+  };
+}
