@@ -30,7 +30,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a file's first test also waits for Babel to transform React Native.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,
@@ -41,10 +42,9 @@ module.exports = {
     createPlatformProject('ios'),
     createPlatformProject('android'),
     {
-      ...sharedConfig,
       displayName: 'e2e',
       testEnvironment: 'node',
-      transform: { '\\.(jsx?|tsx?)$': 'babel-jest' },
+      modulePathIgnorePatterns: sharedConfig.modulePathIgnorePatterns,
       globalSetup: '<rootDir>/test/e2e/globalSetup.mjs',
       globalTeardown: '<rootDir>/test/e2e/globalTeardown.mjs',
       testMatch: ['<rootDir>/test/e2e/**/*.test.js'],

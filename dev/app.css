@@ -16,7 +16,7 @@ textarea:focus {
 body > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
-@media (max-height: 700px) and (max-width: 375px) {
+@media (max-width: 320px) {
   body > div[style*='safe-area-inset'] {
     padding: 20px 0 0 !important;
   }

@@ -19,6 +19,7 @@ function emulateBackButton() {
 function emulateFontScale(fontScale) {
   const getDimensions = Dimensions.get;
   Dimensions.get = name => Object.assign(getDimensions(name), { fontScale });
+  Dimensions.addEventListener('change', event => Object.assign(event.window, { fontScale }));
 
   for (const Component of [Text, TextInput]) {
     const { render } = Component;

@@ -11,12 +11,19 @@ const WORKLET_PACKAGES =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\//;
 const WORKLET_SYNTAX = /['"]worklet['"]|useAnimated|useDerivedValue|Gesture\b|with(Timing|Spring)/;
 
+/** Vite's dependency scan passes the app's sources before their types are stripped. */
+function getSyntaxPlugins(filename) {
+  return [/\.tsx?$/.test(filename) && 'typescript', !filename.endsWith('.ts') && 'jsx'].filter(
+    Boolean,
+  );
+}
+
 async function transformWorklets(code, filename) {
   const result = await transformAsync(code, {
     filename,
     babelrc: false,
     configFile: false,
-    parserOpts: { plugins: ['jsx'] },
+    parserOpts: { plugins: getSyntaxPlugins(filename) },
     plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
   });
   return result.code;

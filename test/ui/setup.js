@@ -1,3 +1,5 @@
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -6,4 +8,6 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-require('react-native-reanimated').setUpTests();
+setUpTests();
+// @gorhom/bottom-sheet passes dependency arrays, and Reanimated warns about each one.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });

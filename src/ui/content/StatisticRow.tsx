@@ -12,7 +12,7 @@ export interface Statistic {
   onPress?: () => void;
 }
 
-/** Figures side by side, each read as "label, value". They wrap when they do not fit. */
+/** Figures side by side, each read as "value, label". They wrap when they do not fit. */
 export function StatisticRow({ statistics }: { statistics: Statistic[] }) {
   const [isWrapped, setIsWrapped] = useState(false);
 
@@ -41,7 +41,7 @@ function StatisticCell({
   isRightAligned,
 }: Statistic & { isRightAligned: boolean }) {
   const cellProps = {
-    'aria-label': `${label}, ${value}`,
+    'aria-label': `${value}, ${label}`,
     style: [styles.cell, isRightAligned && styles.rightAligned],
   };
   const content = (
