@@ -23,6 +23,8 @@ function createPlatformProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
+    // The entry point that Metro uses. The CommonJS build's worklets capture all of react-native.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/ui/setup.js'],
     testMatch: ['<rootDir>/(test/ui|src/(ui|components|hooks|screens))/**/*.test.js?(x)'],
