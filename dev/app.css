@@ -7,6 +7,11 @@
   scrollbar-width: none;
 }
 
+/* A multi-line input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

@@ -82,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: spacing.lg,
     flexDirection: 'row',
     height: sizes.tabBar,
+    paddingHorizontal: spacing.xs,
     borderRadius: 26,
     borderWidth: 1,
     borderColor: colors.border,
