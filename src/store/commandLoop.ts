@@ -30,6 +30,8 @@ export async function runCommandLoop(store: AppStore, systemBridge: SystemBridge
     const reply = await getReply(store, message);
     // The system may suspend the process right after the reply.
     await store.waitForSynchronization();
-    await systemBridge.completeCommand(envelopeSchema.parse(message).commandId, reply);
+    await systemBridge
+      .completeCommand(envelopeSchema.parse(message).commandId, reply)
+      .catch(logFailure('completeCommand'));
   }
 }

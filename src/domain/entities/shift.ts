@@ -6,7 +6,7 @@ import { idSchema, MAX_NOTE_LENGTH, MAX_SHIFT_SECONDS, minutesSchema, rateSchema
 
 const recordedBreakSchema = z.object({ start: instantSchema, end: instantSchema.nullable() });
 
-export const shiftSchema = z
+const shiftDefinition = z
   .object({
     id: idSchema,
     state: z.enum(['scheduled', 'running', 'completed', 'skipped']),
@@ -36,6 +36,9 @@ export const shiftSchema = z
         : end !== null && end > start && end - start <= MAX_SHIFT_SECONDS,
     'end must be null while running, and otherwise within 24 h after start',
   );
+
+/** Compiled, because every launch validates every shift. */
+export const shiftSchema = z.compile(shiftDefinition);
 
 export type Shift = z.infer<typeof shiftSchema>;
 export type ShiftState = Shift['state'];
