@@ -1,4 +1,5 @@
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 import type { ExportFile, FileService, PickedFile } from '../fileService';
@@ -17,12 +18,26 @@ async function shareFile({ fileName, mimeType, contents }: ExportFile) {
     type: mimeType,
     failOnCancel: false,
   });
+  // On Android, `success` is the receiving app's activity result, which many apps never set.
   return success ? 'shared' : 'cancelled';
 }
 
 /** iOS returns the URL of a temporary copy; Android returns a content URI, which is read as is. */
 function toReadablePath(uri: string): string {
   return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
+}
+
+async function readPickedFile(path: string): Promise<string> {
+  try {
+    return await FileSystem.readFile(path);
+  } finally {
+    // The copy would outlive "Erase all data". On Android, `path` is the user's original file.
+    if (Platform.OS === 'ios') {
+      await FileSystem.unlink(path).catch(error =>
+        console.warn('Failed to delete the copy of the picked file.', error),
+      );
+    }
+  }
 }
 
 async function pickFile(): Promise<PickedFile | null> {
@@ -32,7 +47,7 @@ async function pickFile(): Promise<PickedFile | null> {
     const path = toReadablePath(file.uri);
     return {
       sizeBytes: file.size ?? (await FileSystem.stat(path)).size,
-      readText: () => FileSystem.readFile(path),
+      readText: () => readPickedFile(path),
     };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
