@@ -10,6 +10,7 @@ import { AppContext, type AppDependencies } from './src/hooks/appContext';
 import { useServices } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useNavigationTheme } from './src/navigation/useNavigationTheme';
+import { AppPrompts } from './src/screens/launch/AppPrompts';
 import { NewerVersionScreen } from './src/screens/launch/NewerVersionScreen';
 import { RecoveryScreen } from './src/screens/launch/RecoveryScreen';
 import { createThemedStyles, UiProvider, useTheme } from './src/ui';
@@ -62,6 +63,7 @@ function AppContent() {
     <NavigationContainer theme={useNavigationTheme()}>
       <UiProvider>
         <RootNavigator />
+        <AppPrompts />
         {PickerHost && <PickerHost />}
       </UiProvider>
     </NavigationContainer>

@@ -1,6 +1,7 @@
 /** Packages that publish ES modules, JSX or TypeScript, which Jest must transform. */
 const UNTRANSPILED_PACKAGES = [
   '@gorhom',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

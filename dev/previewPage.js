@@ -41,6 +41,24 @@ function createAppDriver(page) {
       await sheet.getByRole('button', { name: 'Done' }).click();
       await page.locator('.picker-input').waitFor({ state: 'detached' });
     },
+    /** Drags the button named `name` to the left with the mouse. */
+    async swipeLeft(name) {
+      await getButton(name).hover();
+      const { x, y, width, height } = await getButton(name).boundingBox();
+      await page.mouse.move(x + width - 20, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(x + 20, y + height / 2, { steps: 12 });
+      await page.mouse.up();
+    },
+    /** Presses the button named `name`, and answers the file chooser that it opens with `text`. */
+    async chooseFile(name, text) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        getButton(name).click(),
+      ]);
+      const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+      await chooser.setFiles(file);
+    },
     advanceTime: seconds => page.clock.fastForward(seconds * 1000),
     /** Calls a method of `window.preview`; see dev/appMain.jsx. */
     callPreview: (methodName, argument) =>

@@ -7,7 +7,7 @@ import {
   type TimeDisplay,
 } from './time/timeText';
 
-const ERROR_TEXTS: Record<PlainErrorCode, string> = {
+export const ERROR_TEXTS: Record<PlainErrorCode, string> = {
   noPayRate: 'Set your pay rate first.',
   alreadyRunning: 'A shift is already running.',
   notRunning: 'No shift is running.',

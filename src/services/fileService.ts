@@ -10,9 +10,12 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
+/** Android reports a share as complete only if the receiving app says so, and many do not. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unconfirmed';
+
 export interface FileService {
   /** Writes the file to the cache directory and opens the share sheet. */
-  shareFile(file: ExportFile): Promise<'shared' | 'cancelled'>;
+  shareFile(file: ExportFile): Promise<ShareOutcome>;
   /** Opens the document picker. Resolves with null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   deleteCachedFiles(): Promise<void>;

@@ -1,6 +1,7 @@
 export { Amount } from './content/Amount';
 export { Banner } from './content/Banner';
 export { Card, Divider, ListCard } from './content/Card';
+export { CardSlice } from './content/CardSlice';
 export { Chip } from './content/Chip';
 export { EmptyState } from './content/EmptyState';
 export { ErrorText } from './content/ErrorText';
@@ -29,7 +30,7 @@ export type { DialogOptions } from './overlays/Dialog';
 export { useDialog, type ShowDialog } from './overlays/DialogProvider';
 export { OptionSheet, type Option } from './overlays/OptionSheet';
 export { Sheet, type SheetProps } from './overlays/Sheet';
-export { hideToast, showToast, type ToastOptions } from './overlays/toast';
+export { hideToast, LONG_VISIBILITY_MS, showToast, type ToastOptions } from './overlays/toast';
 export type { ColorName, Colors } from './theme/colors';
 export { createThemedStyles, useTheme, type Theme } from './theme/theme';
 export { fonts, motion, radii, shadows, sizes, spacing, typography } from './theme/tokens';

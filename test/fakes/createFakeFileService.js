@@ -17,7 +17,7 @@ export function createFakeFileService() {
     },
 
     getCachedFiles: () => cachedFiles,
-    /** `outcome` is 'shared', 'cancelled' or 'failed'. */
+    /** `outcome` is a `ShareOutcome` or 'failed'. */
     setShareOutcome(outcome) {
       shareOutcome = outcome;
     },

@@ -1,8 +1,32 @@
 import { FORMAT_VERSION, FORMAT_VERSION_KEY } from '../../../src/storage/storedFormat';
+import { buildAppData, parseLocalTime } from '../../../test/builders';
+
+const staleCommand = {
+  commandId: 'stale',
+  type: 'startShift',
+  requestedAt: parseLocalTime('2027-01-14 09:02'),
+  source: 'shortcut',
+};
 
 export default [
   {
     name: 'launch-newer-version',
     settings: { initialStorageEntries: { [FORMAT_VERSION_KEY]: String(FORMAT_VERSION + 1) } },
+  },
+  {
+    name: 'launch-corrupt-data',
+    data: buildAppData(),
+    settings: { initialStorageEntries: { templates: '[{"id":' } },
+  },
+  { name: 'launch-read-failure', data: buildAppData(), settings: { isReadFailing: true } },
+  {
+    name: 'launch-write-failure',
+    data: buildAppData(),
+    settings: { isWriteFailing: true },
+    steps: app => app.pressButton('Start'),
+  },
+  {
+    name: 'launch-stale-command',
+    data: buildAppData({ deviceState: { staleCommands: [staleCommand] } }),
   },
 ];

@@ -3,6 +3,7 @@ import {
   MAX_AMOUNT_CENTS,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_PERCENT,
   MAX_RATE_CENTS,
   MAX_SHIFT_MINUTES,
 } from '../entities/limits';
@@ -40,6 +41,9 @@ export function createIntegerField(min: number, max: number): FieldSchema<number
     .refine(value => Number.isInteger(value) && value >= min && value <= max, message);
 }
 
+/** A sign alone is what remains when the digits of a negative amount are deleted. */
+const BLANK_PATTERN = /^[\s-]*$/;
+
 /** Makes `field` optional: blank text gives `blankValue`. */
 export function allowBlank<Value, Blank extends Value | null>(
   field: FieldSchema<Value>,
@@ -47,7 +51,7 @@ export function allowBlank<Value, Blank extends Value | null>(
 ): FieldSchema<Value | Blank> {
   return z
     .string()
-    .transform(text => (text.trim() === '' ? null : text))
+    .transform(text => (BLANK_PATTERN.test(text) ? null : text))
     .pipe(field.nullable())
     .transform(value => value ?? blankValue);
 }
@@ -55,6 +59,8 @@ export function allowBlank<Value, Blank extends Value | null>(
 export const rateField = createMoneyField(1, MAX_RATE_CENTS);
 export const amountField = createMoneyField(0, MAX_AMOUNT_CENTS);
 export const signedAmountField = createMoneyField(-MAX_AMOUNT_CENTS, MAX_AMOUNT_CENTS);
+export const amountOrZeroField = allowBlank(amountField, 0);
+export const percentOrZeroField = allowBlank(createDecimalField(0, MAX_PERCENT), 0);
 export const breakMinutesField = allowBlank(createIntegerField(0, MAX_SHIFT_MINUTES), 0);
 
 export const nameField = z

@@ -31,3 +31,12 @@ export function formatWholeDollars(cents: Cents): string {
 export function formatPlainMoney(cents: Cents): string {
   return (cents / CENTS_PER_DOLLAR).toFixed(2);
 }
+
+/** At most six characters, for a chart: "$1,600", "$12k" or "$3M". */
+export function formatCompactDollars(cents: Cents): string {
+  const dollars = Math.round(cents / CENTS_PER_DOLLAR);
+  if (dollars < 10_000) {
+    return formatWholeDollars(cents);
+  }
+  return dollars < 999_500 ? `$${Math.round(dollars / 1000)}k` : `$${Math.round(dollars / 1e6)}M`;
+}

@@ -1,4 +1,3 @@
-import type { Shift } from '../entities/shift';
 import { addDays, countDaysBetween, type CalendarDate } from '../time/calendarDate';
 import { floorToMinute, SECONDS_PER_HOUR, type Instant, type Interval } from '../time/instant';
 import type { TimeOfDay } from '../time/timeOfDay';
@@ -27,7 +26,7 @@ export function withLocalTime(instant: Instant, time: TimeOfDay, timeZone: strin
     : toInstant(getLocalDate(instant, timeZone), time, timeZone);
 }
 
-function deriveEnd(times: ShiftTimes, timeZone: string): ShiftTimes {
+export function deriveEnd(times: ShiftTimes, timeZone: string): ShiftTimes {
   if (times.isEndDatePicked) {
     return times;
   }
@@ -63,33 +62,4 @@ export function changeEndDate(times: ShiftTimes, date: CalendarDate, timeZone: s
 
 export function changeEndTime(times: ShiftTimes, time: TimeOfDay, timeZone: string): ShiftTimes {
   return deriveEnd({ ...times, end: withLocalTime(times.end, time, timeZone) }, timeZone);
-}
-
-/**
- * Prefills a new shift with the times of `lastShift` (or 9 to 5): their next occurrence for a
- * scheduled shift, and their latest finished occurrence for a completed one.
- */
-export function suggestShiftTimes(
-  state: 'scheduled' | 'completed',
-  lastShift: Shift | undefined,
-  now: Instant,
-  timeZone: string,
-): ShiftTimes {
-  const startTime = lastShift ? getLocalTime(lastShift.start, timeZone) : '09:00';
-  const endTime = lastShift?.end ? getLocalTime(lastShift.end, timeZone) : '17:00';
-  const getTimesOn = (date: CalendarDate): ShiftTimes => {
-    const start = toInstant(date, startTime, timeZone);
-    // A last shift of under a minute has equal times, which would mean 24 h.
-    const end =
-      endTime === startTime ? start + 8 * SECONDS_PER_HOUR : toInstant(date, endTime, timeZone);
-    return deriveEnd({ start, end, isEndDatePicked: false }, timeZone);
-  };
-  const isSuitable = ({ start, end }: Interval) =>
-    state === 'scheduled' ? start > now : end <= now;
-
-  let date = getLocalDate(now, timeZone);
-  while (!isSuitable(getTimesOn(date))) {
-    date = addDays(date, state === 'scheduled' ? 1 : -1);
-  }
-  return getTimesOn(date);
 }

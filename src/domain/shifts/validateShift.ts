@@ -1,5 +1,6 @@
+import type { AppData } from '../entities/appData';
 import { MAX_SHIFT_SECONDS } from '../entities/limits';
-import { isEarningShift, type Shift } from '../entities/shift';
+import { hasPassed, isEarningShift, type Shift } from '../entities/shift';
 import type { AppError } from '../result';
 import { SECONDS_PER_MINUTE, type Instant } from '../time/instant';
 import { listOverlappingShifts } from './overlap';
@@ -35,4 +36,41 @@ export function findShiftError(
   }
   const conflictingShift = listOverlappingShifts(shift, shiftsByMonth, now).find(isEarningShift);
   return conflictingShift ? { code: 'overlap', conflictingShift } : null;
+}
+
+function hasChanged(shift: Shift, previousShift: Shift | undefined, ...names: (keyof Shift)[]) {
+  return names.some(name => shift[name] !== previousShift?.[name]);
+}
+
+/** The reason why an edit of `previousShift`, or a new shift, cannot be saved, if any. */
+export function findEditError(
+  shift: Shift,
+  previousShift: Shift | undefined,
+  data: Pick<AppData, 'shiftsByMonth' | 'payRates'>,
+  now: Instant,
+): AppError | null {
+  // A note or a rate can be edited even while the times have a problem.
+  if (!hasChanged(shift, previousShift, 'state', 'start', 'end', 'breakMinutes')) {
+    return null;
+  }
+  const wasEarning = previousShift !== undefined && isEarningShift(previousShift);
+  if (isEarningShift(shift) && !wasEarning && data.payRates.length === 0) {
+    return { code: 'noPayRate' };
+  }
+  if (shift.state === 'running' && shift.start > now) {
+    return { code: 'startsInFuture' };
+  }
+  if (shift.state === 'running' && now - shift.start > MAX_SHIFT_SECONDS) {
+    return { code: 'shiftTooLong' };
+  }
+  return findShiftError(shift, data.shiftsByMonth, now);
+}
+
+/** Whether the edit makes a completed shift end in the future, which the user must confirm. */
+export function hasNewFutureEnd(shift: Shift, previousShift: Shift | undefined, now: Instant) {
+  return (
+    shift.state === 'completed' &&
+    !hasPassed(shift, now) &&
+    hasChanged(shift, previousShift, 'state', 'end')
+  );
 }

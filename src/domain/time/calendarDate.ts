@@ -42,3 +42,11 @@ export function getWeekStart(date: CalendarDate, weekStartDay: number): Calendar
   const daysIntoWeek = (getWeekday(date) - weekStartDay + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDays(date, -daysIntoWeek);
 }
+
+/** The seven weekdays, beginning with `weekStartDay`. */
+export function listWeekdays(weekStartDay: number): number[] {
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (weekStartDay + index) % DAYS_PER_WEEK,
+  );
+}

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { countDaysBetween, getYear, toMoment, type CalendarDate } from './calendarDate';
 import type { Instant, Interval } from './instant';
 import type { TimeOfDay } from './timeOfDay';
@@ -69,4 +70,9 @@ export function formatTimeRange({ start, end }: Interval, display: TimeDisplay):
 
 export function formatDateOfInstant(instant: Instant, display: TimeDisplay): string {
   return formatDate(getLocalDate(instant, display.timeZone));
+}
+
+/** "Monday" for 1, or "Mon" in the short form. */
+export function formatWeekday(weekday: number, form: 'long' | 'short' = 'long'): string {
+  return form === 'long' ? moment.weekdays(weekday) : moment.weekdaysShort(weekday);
 }

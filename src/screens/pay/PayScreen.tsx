@@ -1,5 +1,19 @@
+import { DisplayModeSwitch } from '../../components/DisplayModeSwitch';
 import { TabScreen } from '../../ui';
+import { AllTimeCard } from './AllTimeCard';
+import { AwaitingPaydayCard } from './AwaitingPaydayCard';
+import { PaycheckCard } from './PaycheckCard';
+import { PeriodChart } from './PeriodChart';
+import { PayRateList } from './rates/PayRateList';
 
 export function PayScreen() {
-  return <TabScreen title="Pay" />;
+  return (
+    <TabScreen title="Pay" headerTrailing={<DisplayModeSwitch isCompact />}>
+      <PaycheckCard />
+      <AwaitingPaydayCard />
+      <PeriodChart />
+      <AllTimeCard />
+      <PayRateList />
+    </TabScreen>
+  );
 }

@@ -40,6 +40,9 @@ export function createDeviceActions(
       );
     },
 
+    postponeNotifications: () =>
+      runAction(context => updateDeviceState(context, { hasPostponedNotifications: true })),
+
     /** A reminder's "Start shift". On failure the app repeats the request and shows the outcome. */
     async startShiftFromNotification(shiftId: string): Promise<void> {
       const result = await runAction(context => startShift(context, { shiftId }));

@@ -1,11 +1,11 @@
 import { fail, succeed, type Result } from '../../domain/result';
 import { MAX_BACKUP_BYTES, parseBackup, type Backup } from '../../domain/transfer/backup';
-import type { ExportFile, FileService } from '../../services/fileService';
+import type { ExportFile, FileService, ShareOutcome } from '../../services/fileService';
 import type { RunAction } from '../actionRunner';
 import { buildBackupFile, buildCsvFile } from './dataActions';
 import { updateDeviceState } from './settingsActions';
 
-type ShareResult = Result<'shared' | 'cancelled'>;
+type ShareResult = Result<ShareOutcome>;
 
 /** The share sheet and the picker stay outside the action queue: they wait for the user. */
 export function createFileActions(runAction: RunAction, files: FileService) {
@@ -13,14 +13,20 @@ export function createFileActions(runAction: RunAction, files: FileService) {
     return file.ok ? files.shareFile(file.value).then(succeed, () => fail('shareFailed')) : file;
   }
 
+  function recordBackup(): Promise<Result> {
+    return runAction(context => updateDeviceState(context, { lastBackupAt: context.now }));
+  }
+
   return {
+    recordBackup,
+
     exportCsv: async (): Promise<ShareResult> => shareFile(await runAction(buildCsvFile)),
 
     async shareBackup(): Promise<ShareResult> {
       const result = await shareFile(await runAction(buildBackupFile));
       if (result.ok && result.value === 'shared') {
         // The backup exists whether or not its date can be stored.
-        await runAction(context => updateDeviceState(context, { lastBackupAt: context.now }));
+        await recordBackup();
       }
       return result;
     },

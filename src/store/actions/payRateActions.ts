@@ -1,7 +1,8 @@
 import { payRateSchema, sortPayRates, type PayRate } from '../../domain/entities/payRate';
 import { fail, succeed, type Result } from '../../domain/result';
 import type { ActionContext } from '../actionContext';
-import { selectHasShifts } from '../selectors/shiftSelectors';
+import { requireReadable } from '../persistence';
+import { selectCanDeletePayRate } from '../selectors/shiftSelectors';
 import { getStateWithShifts } from './commitShifts';
 import { assignId, removeRecord, upsertRecord, type Draft } from './records';
 
@@ -24,10 +25,10 @@ export async function savePayRate(
 
 export async function deletePayRate(context: ActionContext, payRateId: string): Promise<Result> {
   const state = getStateWithShifts(context);
-  const payRates = removeRecord(state.payRates, payRateId);
-  if (payRates.length === 0 && selectHasShifts(state)) {
+  requireReadable(state, ['payRates']);
+  if (!selectCanDeletePayRate(state)) {
     return fail('onlyPayRate');
   }
-  await context.commit({ payRates });
+  await context.commit({ payRates: removeRecord(state.payRates, payRateId) });
   return succeed(null);
 }

@@ -1,13 +1,12 @@
 import { nanoid } from 'nanoid/non-secure';
-import { MAX_SHIFT_SECONDS } from '../../domain/entities/limits';
 import { buildShift, isEarningShift, type Shift } from '../../domain/entities/shift';
-import { fail, succeed, type AppError, type Result } from '../../domain/result';
+import { fail, succeed, type Result } from '../../domain/result';
 import {
   applyShiftChanges,
   canApplyChanges,
   type ShiftChanges,
 } from '../../domain/shifts/shiftChanges';
-import { findShiftError } from '../../domain/shifts/validateShift';
+import { findEditError, hasNewFutureEnd } from '../../domain/shifts/validateShift';
 import type { Interval } from '../../domain/time/instant';
 import type { ActionContext } from '../actionContext';
 import { selectRunningShift, selectShiftById } from '../selectors/shiftSelectors';
@@ -25,37 +24,19 @@ interface SaveOptions {
   allowsFutureEnd?: boolean;
 }
 
-function needsPayRate(context: ActionContext, shift: Shift, previousShift?: Shift): boolean {
-  const beginsEarning = isEarningShift(shift) && !(previousShift && isEarningShift(previousShift));
-  return beginsEarning && context.getState().payRates.length === 0;
-}
-
-function findEditError(
+async function saveShift(
   context: ActionContext,
   shift: Shift,
   previousShift: Shift | undefined,
   { allowsFutureEnd }: SaveOptions,
-): AppError | null {
-  const { now } = context;
-  const hasChanged = (name: keyof Shift) => shift[name] !== previousShift?.[name];
-  if (!(['state', 'start', 'end', 'breakMinutes'] as const).some(hasChanged)) {
-    return null;
+): Promise<Result<Shift>> {
+  const error = findEditError(shift, previousShift, context.getState(), context.now);
+  if (error) {
+    return fail(error);
   }
-  if (needsPayRate(context, shift, previousShift)) {
-    return { code: 'noPayRate' };
-  }
-  if (shift.state === 'running' && shift.start > now) {
-    return { code: 'startsInFuture' };
-  }
-  if (shift.state === 'running' && now - shift.start > MAX_SHIFT_SECONDS) {
-    return { code: 'shiftTooLong' };
-  }
-  const error = findShiftError(shift, context.getState().shiftsByMonth, now);
-  const hasNewFutureEnd =
-    shift.state === 'completed' &&
-    (shift.end ?? now) > now &&
-    (hasChanged('end') || hasChanged('state'));
-  return error ?? (hasNewFutureEnd && !allowsFutureEnd ? { code: 'endsInFuture' } : null);
+  return !allowsFutureEnd && hasNewFutureEnd(shift, previousShift, context.now)
+    ? fail('endsInFuture')
+    : commitShift(context, shift, previousShift);
 }
 
 export async function createShift(
@@ -69,8 +50,7 @@ export async function createShift(
     buildShift({ id: nanoid(), state, start, end, timeZone, updatedAt: context.now }),
     fields,
   );
-  const error = findEditError(context, shift, undefined, options);
-  return error ? fail(error) : commitShift(context, shift);
+  return saveShift(context, shift, undefined, options);
 }
 
 /**
@@ -87,9 +67,7 @@ export async function updateShift(
   if (!previousShift || !canApplyChanges(previousShift, changes)) {
     return fail('shiftChanged');
   }
-  const shift = applyShiftChanges(previousShift, changes);
-  const error = findEditError(context, shift, previousShift, options);
-  return error ? fail(error) : commitShift(context, shift, previousShift);
+  return saveShift(context, applyShiftChanges(previousShift, changes), previousShift, options);
 }
 
 /** Resolves with the deleted shift, which `restoreShift` takes to undo the deletion. */
@@ -110,5 +88,8 @@ export async function restoreShift(context: ActionContext, shift: Shift): Promis
   if (shift.state === 'running' && selectRunningShift(state)) {
     return fail('alreadyRunning');
   }
-  return needsPayRate(context, shift) ? fail('noPayRate') : validateAndCommitShift(context, shift);
+  if (isEarningShift(shift) && state.payRates.length === 0) {
+    return fail('noPayRate');
+  }
+  return validateAndCommitShift(context, shift);
 }

@@ -9,3 +9,11 @@ export function selectNotificationPermission(state: AppState): NotificationPermi
   }
   return state.deviceState.hasRequestedNotificationPermission ? 'denied' : 'undetermined';
 }
+
+/** The app offers notifications unasked only until the user has given any answer. */
+export function selectShouldOfferNotifications(state: AppState): boolean {
+  return (
+    selectNotificationPermission(state) === 'undetermined' &&
+    !state.deviceState.hasPostponedNotifications
+  );
+}

@@ -146,3 +146,11 @@ export function selectAllShiftPays(state: AppState, now: Instant): ShiftPay[] {
     .concat(currentPaycheck.shiftPays)
     .sort((first, second) => compareByStart(first.shift, second.shift));
 }
+
+/** The periods before the current one that have a completed shift, newest first. */
+export function selectPreviousPeriods(state: AppState, now: Instant): PayPeriod[] {
+  const { startDate } = selectCurrentPeriod(state, now);
+  return selectCompletedShiftsByPeriod(state)
+    .map(({ period }) => period)
+    .filter(period => period.startDate < startDate);
+}

@@ -1,19 +1,24 @@
 import { weakMapMemoize } from 'reselect';
 import type { AppData } from '../../domain/entities/appData';
 import { hasPassed, type Shift, type ShiftState } from '../../domain/entities/shift';
-import { findLastShift, listMonths, type ShiftsByMonth } from '../../domain/shifts/shiftsByMonth';
-import type { Instant } from '../../domain/time/instant';
+import { findLastShift, type ShiftsByMonth } from '../../domain/shifts/shiftsByMonth';
+import { compareByStart, type Instant } from '../../domain/time/instant';
 
 type ShiftData = Pick<AppData, 'shiftsByMonth'>;
 
-const filterMonthByState = weakMapMemoize((month: readonly Shift[], state: ShiftState) =>
-  month.filter(shift => shift.state === state),
+const omitCompletedShifts = weakMapMemoize((month: readonly Shift[]) =>
+  month.filter(shift => shift.state !== 'completed'),
 );
 
-const listSortedMonths = weakMapMemoize(listMonths);
+const listUncompletedShifts = weakMapMemoize((shiftsByMonth: ShiftsByMonth) =>
+  Object.values(shiftsByMonth)
+    .flatMap(month => omitCompletedShifts(month))
+    .sort(compareByStart),
+);
 
-const listShiftsByState = weakMapMemoize((shiftsByMonth: ShiftsByMonth, state: ShiftState) =>
-  listSortedMonths(shiftsByMonth).flatMap(month => filterMonthByState(month, state)),
+const listShiftsByState = weakMapMemoize(
+  (shiftsByMonth: ShiftsByMonth, state: Exclude<ShiftState, 'completed'>) =>
+    listUncompletedShifts(shiftsByMonth).filter(shift => shift.state === state),
 );
 
 const findShiftById = weakMapMemoize((shiftsByMonth: ShiftsByMonth, shiftId: string) =>
@@ -53,10 +58,15 @@ export function selectShiftById({ shiftsByMonth }: ShiftData, shiftId: string): 
   return findShiftById(shiftsByMonth, shiftId);
 }
 
-export function selectLastCompletedShift({ shiftsByMonth }: ShiftData): Shift | undefined {
-  return findLastShift(shiftsByMonth, shift => shift.state === 'completed');
+function selectHasShifts({ shiftsByMonth }: ShiftData): boolean {
+  return Object.values(shiftsByMonth).some(month => month.length > 0);
 }
 
-export function selectHasShifts({ shiftsByMonth }: ShiftData): boolean {
-  return listSortedMonths(shiftsByMonth).some(month => month.length > 0);
+export function selectHasReminders(data: ShiftData): boolean {
+  return selectScheduledShifts(data).some(shift => shift.reminderAt !== null);
+}
+
+/** The only rate cannot be deleted while shifts exist. */
+export function selectCanDeletePayRate(data: ShiftData & Pick<AppData, 'payRates'>): boolean {
+  return data.payRates.length > 1 || !selectHasShifts(data);
 }

@@ -30,6 +30,7 @@ export function Chip({ label, tone = 'neutral', icon, hasDot, maxFontSizeMultipl
       <Text
         variant="hint"
         weight="bold"
+        tabular
         color={foreground}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}

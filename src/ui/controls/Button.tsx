@@ -22,9 +22,17 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** `inverse` is the large pill, whose icon is filled. */
   variant?: ButtonVariant;
   icon?: IconComponent;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Button({ label, variant = 'primary', icon, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = BUTTON_COLORS[variant];
   const isPill = variant === 'inverse';
@@ -43,6 +51,7 @@ export function Button({ label, variant = 'primary', icon, style, ...props }: Bu
         variant="button"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, isPill && styles.pillLabel]}
       >
         {label}

@@ -14,7 +14,8 @@ export interface ToastOptions {
 }
 
 const SHORT_VISIBILITY_MS = 4000;
-const LONG_VISIBILITY_MS = 8000;
+/** For a toast with an action or an error. */
+export const LONG_VISIBILITY_MS = 8000;
 
 /** Shows a toast, replacing the visible one, and announces it to screen readers. */
 export function showToast(options: ToastOptions): void {

@@ -1,0 +1,27 @@
+import type { CalendarDate } from '../domain/time/calendarDate';
+import {
+  selectCurrentPeriod,
+  selectPaycheck,
+  selectToday,
+} from '../store/selectors/paycheckSelectors';
+import { getPeriodOfDate } from '../store/selectors/periodSelectors';
+import { selectRunningShift } from '../store/selectors/shiftSelectors';
+import { useNow } from './useNow';
+import { useScreenState } from './useScreenState';
+
+/**
+ * The paycheck of the period that contains `date`, or of the current period. It updates every
+ * second while a shift runs, so call it in the component that shows the figures.
+ */
+export function usePaycheck(date?: CalendarDate) {
+  const state = useScreenState();
+  const now = useNow(selectRunningShift(state) ? 'second' : 'minute');
+  const period = date ? getPeriodOfDate(state.payRules, date) : selectCurrentPeriod(state, now);
+  return {
+    state,
+    now,
+    today: selectToday(state, now),
+    paycheck: selectPaycheck(state, period, now),
+    isTakeHome: state.taxSettings.displayMode === 'net',
+  };
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { InstantFields } from '../../components/InstantFields';
+import type { Shift } from '../../domain/entities/shift';
+import { describeError } from '../../domain/errorText';
+import { formatMoney } from '../../domain/money/moneyText';
+import { calculateDraftPay } from '../../domain/pay/draftPay';
+import { completeShift, suggestFinishTime } from '../../domain/shifts/lifecycle';
+import { changeEndDate, changeEndTime } from '../../domain/shifts/shiftTimes';
+import { findShiftError } from '../../domain/shifts/validateShift';
+import { formatDuration } from '../../domain/time/durationText';
+import { formatDateOfInstant, formatTime } from '../../domain/time/timeText';
+import { useActions } from '../../hooks/useActions';
+import { useAppState } from '../../hooks/useAppState';
+import { useReportError } from '../../hooks/useReportError';
+import { useServices } from '../../hooks/useServices';
+import { Button, ListCard, Row, Sheet, Text } from '../../ui';
+
+interface FinishTimeProps {
+  onClose: () => void;
+  onEnded: (shiftId: string) => void;
+}
+
+/** Open while `shift` is given: a running shift that cannot end at the clock's current time. */
+export function FinishTimeSheet({ shift, ...props }: FinishTimeProps & { shift?: Shift }) {
+  return (
+    <Sheet isOpen={shift !== undefined} onClose={props.onClose} title="When did you finish?">
+      {shift && <FinishTimeForm shift={shift} {...props} />}
+    </Sheet>
+  );
+}
+
+function FinishTimeForm({ shift, onClose, onEnded }: FinishTimeProps & { shift: Shift }) {
+  const state = useAppState(appState => appState);
+  const { updateShift } = useActions();
+  const { clock, haptics } = useServices();
+  const reportError = useReportError();
+  const [times, setTimes] = useState({
+    start: shift.start,
+    end: suggestFinishTime(shift),
+    isEndDatePicked: false,
+  });
+  const draft = completeShift(shift, times.end);
+  const error = findShiftError(draft, state.shiftsByMonth, clock.getNow());
+  const pay = error ? null : calculateDraftPay(draft, state, clock.getNow());
+
+  async function endShift() {
+    // With the clock set back, the true finish time is in the phone's future.
+    const result = await updateShift(
+      shift.id,
+      { state: 'completed', end: times.end },
+      { allowsFutureEnd: true },
+    );
+    reportError(result);
+    if (result.ok) {
+      haptics.trigger('success');
+      onClose();
+      onEnded(shift.id);
+    }
+  }
+
+  return (
+    <>
+      <Text color="mutedText" align="center">
+        You started on {formatDateOfInstant(shift.start, state)} at {formatTime(shift.start, state)}
+        .
+      </Text>
+      <ListCard>
+        <Row
+          title="Finished"
+          error={error ? describeError(error, state) : undefined}
+          trailing={
+            <InstantFields
+              label="Finish"
+              value={times.end}
+              isInvalid={error !== null}
+              onDateChange={date => setTimes(changeEndDate(times, date, state.timeZone))}
+              onTimeChange={time => setTimes(changeEndTime(times, time, state.timeZone))}
+            />
+          }
+        />
+        {pay && (
+          <Row
+            title={`Gross for ${formatDuration(pay.paidSeconds)}`}
+            value={formatMoney(pay.grossCents)}
+          />
+        )}
+      </ListCard>
+      <Button label="End shift" disabled={error !== null} onPress={endShift} />
+    </>
+  );
+}

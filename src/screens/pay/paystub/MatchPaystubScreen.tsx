@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { OptionRow } from '../../../components/OptionRow';
+import { findPayRate } from '../../../domain/entities/payRate';
+import { comparePaystub, PAYSTUB_LINES } from '../../../domain/tax/paystub';
+import { formatDateRange } from '../../../domain/time/timeText';
+import { useFormExit } from '../../../hooks/useFormExit';
+import { useNow } from '../../../hooks/useNow';
+import { useScreenState } from '../../../hooks/useScreenState';
+import type { RootScreenProps } from '../../../navigation/routes';
+import {
+  selectCurrentPeriod,
+  selectPaycheck,
+  selectPaycheckContext,
+  selectPreviousPeriods,
+  selectToday,
+} from '../../../store/selectors/paycheckSelectors';
+import { getPeriodOfDate } from '../../../store/selectors/periodSelectors';
+import { Button, ButtonRow, DetailScreen, ListCard, SectionHeader, Text } from '../../../ui';
+import { PaystubFindings } from './PaystubFindings';
+import { BLANK_PAYSTUB_INPUT, paystubFormSchema } from './paystubForm';
+import { PaystubRow } from './PaystubRow';
+import { useUndoableTaxChanges } from './useUndoableTaxChanges';
+
+const MAX_PERIOD_OPTION_COUNT = 12;
+
+const resolver = zodResolver(paystubFormSchema);
+
+export function MatchPaystubScreen({ route }: RootScreenProps<'MatchPaystub'>) {
+  const state = useScreenState();
+  const now = useNow();
+  const currentPeriod = selectCurrentPeriod(state, now);
+  const previousPeriods = selectPreviousPeriods(state, now).slice(0, MAX_PERIOD_OPTION_COUNT);
+  const [date, setDate] = useState(
+    route.params?.date ?? (previousPeriods[0] ?? currentPeriod).startDate,
+  );
+  const period = getPeriodOfDate(state.payRules, date);
+  const periodOptions = [...new Set([currentPeriod, ...previousPeriods, period])].map(option => ({
+    value: option.startDate,
+    label: formatDateRange(option, selectToday(state, now)),
+  }));
+
+  const { control } = useForm({ resolver, mode: 'onChange', defaultValues: BLANK_PAYSTUB_INPUT });
+  const { data: paystub } = paystubFormSchema.safeParse(useWatch({ control }));
+  const { totals } = selectPaycheck(state, period, now);
+  const comparison = comparePaystub(
+    paystub ?? paystubFormSchema.parse(BLANK_PAYSTUB_INPUT),
+    totals.grossCents,
+    selectPaycheckContext(state, period).taxContext,
+  );
+  const hasAdjustments = Object.keys(comparison.adjustments).length > 0;
+  const { applyChanges, undoChanges, canUndo } = useUndoableTaxChanges();
+  useFormExit(hasAdjustments && !canUndo);
+
+  return (
+    <DetailScreen
+      title="Match my paystub"
+      footer={
+        <ButtonRow>
+          {canUndo && <Button label="Undo" variant="tinted" onPress={undoChanges} />}
+          <Button
+            label="Apply adjustments"
+            disabled={!hasAdjustments}
+            onPress={() => applyChanges(comparison.adjustments)}
+          />
+        </ButtonRow>
+      }
+    >
+      <Text color="mutedText">
+        Copy the amounts for one paycheck, not year-to-date. Leave blank any line you don’t have.
+      </Text>
+      <ListCard>
+        <OptionRow
+          icon={CalendarDays}
+          title="Pay period"
+          options={periodOptions}
+          value={period.startDate}
+          onChange={setDate}
+        />
+      </ListCard>
+      <SectionHeader title="Paydial’s estimate" trailingText="Your paystub" />
+      <ListCard>
+        {PAYSTUB_LINES.map(line => (
+          <PaystubRow key={line} control={control} line={line} comparison={comparison} />
+        ))}
+      </ListCard>
+      <PaystubFindings
+        comparison={comparison}
+        rateCents={findPayRate(state.payRates, period.endDate)?.hourlyRate}
+        onApply={applyChanges}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { DeleteButton } from '../../../components/DeleteButton';
+import { NoteArea } from '../../../components/FormRows';
+import { RemindersOffBanner } from '../../../components/RemindersOffBanner';
+import { hasPassed, type Shift } from '../../../domain/entities/shift';
+import { applyShiftChanges, type ShiftChanges } from '../../../domain/shifts/shiftChanges';
+import { findEditError } from '../../../domain/shifts/validateShift';
+import { useActions } from '../../../hooks/useActions';
+import { useConfirmDelete } from '../../../hooks/useConfirmations';
+import { useFormExit } from '../../../hooks/useFormExit';
+import { useNow } from '../../../hooks/useNow';
+import { useReminderPrompt } from '../../../hooks/useReminderPrompt';
+import { useScreenState } from '../../../hooks/useScreenState';
+import { Button, ButtonRow, DetailScreen } from '../../../ui';
+import { DraftNotices } from './DraftNotices';
+import { GrossPayCard } from './GrossPayCard';
+import { ScheduleActions } from './ScheduleActions';
+import { ShiftFieldsCard } from './ShiftFieldsCard';
+import { getShiftChanges, shiftFormSchema, toFormInput } from './shiftForm';
+import { useSaveShift, type EditMode } from './useSaveShift';
+
+const resolver = zodResolver(shiftFormSchema);
+
+function getTitle(shift: Shift, mode: EditMode): string {
+  if (mode === 'create') {
+    return shift.state === 'scheduled' ? 'Schedule shift' : 'Log past shift';
+  }
+  return mode === 'end' ? 'End shift' : 'Edit shift';
+}
+
+/** `shift` holds the form's initial values: the stored shift, or the suggestion for a new one. */
+export function ShiftEditor({ shift, mode }: { shift: Shift; mode: EditMode }) {
+  const state = useScreenState();
+  const now = useNow();
+  const actions = useActions();
+  const confirmDelete = useConfirmDelete();
+  const promptForReminders = useReminderPrompt();
+  const saveShift = useSaveShift(shift, mode);
+  const form = useForm({ resolver, mode: 'onChange', defaultValues: toFormInput(shift) });
+  const { control, formState } = form;
+
+  const input = useWatch({ control });
+  const { data: values } = shiftFormSchema.safeParse(input);
+  const changes = values ? getShiftChanges(values, shift) : null;
+  const hasChanges = changes === null || Object.keys(changes).length > 0;
+  const finishEditing = useFormExit(hasChanges);
+
+  const draft = changes && applyShiftChanges(shift, changes);
+  const error = draft && findEditError(draft, mode === 'update' ? shift : undefined, state, now);
+  const isPassedSchedule = draft?.state === 'scheduled' && hasPassed(draft, now);
+
+  function createSubmitHandler(extraChanges: ShiftChanges) {
+    return form.handleSubmit(async submitted => {
+      const result = await saveShift({ ...getShiftChanges(submitted, shift), ...extraChanges });
+      if (result) {
+        finishEditing(result);
+      }
+      if (result?.ok && result.value.state === 'scheduled' && result.value.reminderAt !== null) {
+        promptForReminders();
+      }
+    });
+  }
+
+  async function deleteShift() {
+    if (await confirmDelete('shift', 'It will no longer count toward your hours or pay.')) {
+      finishEditing(await actions.deleteShift(shift.id));
+    }
+  }
+
+  return (
+    <DetailScreen
+      title={getTitle(shift, mode)}
+      headerTrailing={mode !== 'create' && <DeleteButton noun="shift" onPress={deleteShift} />}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Save"
+            variant={isPassedSchedule ? 'tinted' : 'primary'}
+            disabled={formState.isSubmitting}
+            onPress={createSubmitHandler({})}
+          />
+          {isPassedSchedule && (
+            <Button
+              label="Save as worked"
+              disabled={formState.isSubmitting}
+              onPress={createSubmitHandler({ state: 'completed' })}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      {shift.state === 'scheduled' && input.reminderLeadMinutes !== null && <RemindersOffBanner />}
+      <ShiftFieldsCard control={control} shift={shift} state={state} error={error} />
+      {draft && <DraftNotices draft={draft} state={state} now={now} />}
+      <NoteArea control={control} name="note" />
+      {draft && <GrossPayCard draft={draft} state={state} />}
+      {mode === 'update' && !hasChanges && (
+        <ScheduleActions shift={shift} now={now} onFinish={finishEditing} />
+      )}
+    </DetailScreen>
+  );
+}
