@@ -18,8 +18,11 @@ async function shareFile({ fileName, mimeType, contents }: ExportFile) {
     type: mimeType,
     failOnCancel: false,
   });
+  if (success) {
+    return 'shared';
+  }
   // On Android, `success` is the receiving app's activity result, which many apps never set.
-  return success ? 'shared' : 'cancelled';
+  return Platform.OS === 'android' ? 'unconfirmed' : 'cancelled';
 }
 
 /** iOS returns the URL of a temporary copy; Android returns a content URI, which is read as is. */
