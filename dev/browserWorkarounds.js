@@ -36,12 +36,26 @@ function emulateFontScale(fontScale) {
   }
 }
 
+/** A browser scrolls a sliding sheet to show its focused input, which leaves the sheet displaced. */
+function keepSheetsInPlace() {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
+}
+
 export function installBrowserWorkarounds({ fontScale }) {
   // Hides inactive tabs, which would otherwise stay focusable behind the active one.
   enableScreens();
   // BottomSheetTextInput calls this on blur; react-native-web has only its former name.
   TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
   emulateBackButton();
+  keepSheetsInPlace();
   if (fontScale !== 1) {
     emulateFontScale(fontScale);
   }

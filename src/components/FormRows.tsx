@@ -1,6 +1,7 @@
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -11,14 +12,17 @@ interface FieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, unknown>;
   name: FieldPathByValue<Values, string>;
   placeholder?: string;
+  /** The other fields whose errors depend on this one. */
+  dependentNames?: FieldPath<Values>[];
 }
 
 /** `error` is one that spans several fields; the field's own error takes precedence. */
 type LabelProps = Pick<RowProps, 'title' | 'hint' | 'icon' | 'error'>;
 
 /** The props that connect a text input to its form field, and the field's error. */
-export function useTextField<Values extends FieldValues>({ control, name }: FieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name });
+export function useTextField<Values extends FieldValues>(props: FieldProps<Values>) {
+  const { control, name, dependentNames } = props;
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentNames } });
   const { ref, value, onChange, onBlur } = field;
   return {
     inputProps: { ref, value: value as string, onChangeText: onChange, onBlur },

@@ -31,51 +31,62 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { haptics } = useServices();
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'mutedText';
+    <>
+      <View style={[styles.bottomCover, { height: bottom + sizes.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary' : 'mutedText';
 
-        function selectTab() {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected && !event.defaultPrevented) {
-            haptics.trigger('selection');
-            navigation.navigate(route.name, route.params);
+          function selectTab() {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isSelected && !event.defaultPrevented) {
+              haptics.trigger('selection');
+              navigation.navigate(route.name, route.params);
+            }
           }
-        }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={route.name}
-            pressedScale={0.92}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <Icon icon={TAB_ICONS[route.name as keyof TabParamList]} color={color} size={22} />
-            <Text
-              variant="caption"
-              weight={isSelected ? 'bold' : 'semiBold'}
-              color={color}
-              maxFontSizeMultiplier={1.3}
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={route.name}
+              pressedScale={0.92}
+              onPress={selectTab}
+              style={styles.tab}
             >
-              {route.name}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon icon={TAB_ICONS[route.name as keyof TabParamList]} color={color} size={22} />
+              <Text
+                variant="caption"
+                weight={isSelected ? 'bold' : 'semiBold'}
+                color={color}
+                maxFontSizeMultiplier={1.3}
+              >
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Hides the content that scrolls into the strip below the bar.
+  bottomCover: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: spacing.lg,

@@ -21,7 +21,11 @@ const dayShift = buildTestShift('2027-01-13 09:00', '2027-01-13 17:00');
 /** One 10 h shift in the closed period of Jan 4 to 17, as seen on Jan 20. */
 function renderClosedPeriod(grossCents, taxSettings) {
   const shift = buildTestShift('2027-01-13 08:00', '2027-01-13 18:00');
-  const data = buildAppData({ shifts: [shift], payRates: [buildPayRate(grossCents / 10)], taxSettings });
+  const data = buildAppData({
+    shifts: [shift],
+    payRates: [buildPayRate(grossCents / 10)],
+    taxSettings,
+  });
   return renderApp({ data, now: '2027-01-20 09:00' });
 }
 

@@ -107,7 +107,10 @@ describe('Erase all data', () => {
     const { notifications, files, systemBridge } = app.services;
     expect(app.repository.getStoredData()).toEqual({});
     expect([notifications.getScheduled(), files.getCachedFiles()]).toEqual([[], []]);
-    expect(systemBridge.getSnapshot()).toMatchObject({ state: 'needsRate', period: { grossCents: 0 } });
+    expect(systemBridge.getSnapshot()).toMatchObject({
+      state: 'needsRate',
+      period: { grossCents: 0 },
+    });
   });
 });
 

@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildAppData, buildTestShift, DAY, HOUR, MINUTE, NIGHT_RULES, parseLocalTime } from '../builders';
+import {
+  buildAppData,
+  buildTestShift,
+  DAY,
+  HOUR,
+  MINUTE,
+  NIGHT_RULES,
+  parseLocalTime,
+} from '../builders';
 import { advanceTime, fillField, openTab, pressButton, renderApp } from './renderApp';
 import {
   expectLabel,
@@ -50,7 +58,9 @@ test('the next scheduled shift is shown while idle', async () => {
 });
 
 test('the prompt to check the pay schedule stays dismissed', async () => {
-  const app = await renderApp({ data: buildAppData({ preferences: { isPayScheduleConfirmed: false } }) });
+  const app = await renderApp({
+    data: buildAppData({ preferences: { isPayScheduleConfirmed: false } }),
+  });
   await pressButton('Dismiss');
   await app.relaunch();
   expectNoText(/^When are you paid\?/);

@@ -55,7 +55,9 @@ describe('the breakdown', () => {
       afterTaxPerCheck: 1200,
       extraFederalPerCheck: -500,
     };
-    const preTaxDeductions = [{ id: 'health', name: 'Health', amountPerCheck: 6500, reducesFica: true }];
+    const preTaxDeductions = [
+      { id: 'health', name: 'Health', amountPerCheck: 6500, reducesFica: true },
+    ];
     await openPay({ taxSettings, preTaxDeductions }, 'Projected paycheck');
 
     const lineCents = screen
@@ -90,6 +92,20 @@ describe('pay rates', () => {
     await pressButton('Delete');
     expectNoText('$22.00 an hour');
   });
+
+  test.each([
+    ['Yes, add a new rate', '$1,160.00'],
+    ['No, correct this one', '$1,176.00'],
+  ])(
+    'a new amount for the current rate, answered "%s", gives %s all-time',
+    async (answer, total) => {
+      await openPay({}, '$20.00 an hour');
+      await fillField('Hourly rate', '22');
+      await pressButton('Save');
+      await pressButton(answer);
+      expectLabel(`${total}, All-time gross`);
+    },
+  );
 
   test('a second rate on one date gets a message beside the date', async () => {
     await openPay({ payRates: [buildPayRate(2000, '2027-01-05')] }, 'Add rate');

@@ -1,14 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildAppData, buildTestShift, NIGHT_RULES } from '../builders';
 import { advanceTime, fillField, pressButton, pressElement, renderApp } from './renderApp';
-import {
-  expectNoText,
-  expectText,
-  getRow,
-  openPath,
-  pressRow,
-  selectOption,
-} from './steps';
+import { expectNoText, expectText, getRow, openPath, pressRow, selectOption } from './steps';
 
 const longShift = buildTestShift('2027-01-13 08:00', '2027-01-13 18:00');
 
@@ -67,11 +60,14 @@ describe('Pay Rules', () => {
     [false, '930', '21:30'],
     [false, '1115', '23:15'],
     [true, '2130', '21:30'],
-  ])('with a 24-hour clock %s, a night start of "%s" is %s', async (uses24HourClock, text, expected) => {
-    const app = await openSettings('Pay Rules', { payRules: NIGHT_RULES }, { uses24HourClock });
-    await fillField('Night starts', text);
-    expect(getPayRules(app).nightStart).toBe(expected);
-  });
+  ])(
+    'with a 24-hour clock %s, a night start of "%s" is %s',
+    async (uses24HourClock, text, expected) => {
+      const app = await openSettings('Pay Rules', { payRules: NIGHT_RULES }, { uses24HourClock });
+      await fillField('Night starts', text);
+      expect(getPayRules(app).nightStart).toBe(expected);
+    },
+  );
 
   test('AM and PM can be switched', async () => {
     const app = await openSettings('Pay Rules', { payRules: NIGHT_RULES });
@@ -160,7 +156,9 @@ describe('Take-Home Estimate', () => {
   });
 
   describe('a stored deduction', () => {
-    const preTaxDeductions = [{ id: 'health', name: 'Health', amountPerCheck: 6500, reducesFica: true }];
+    const preTaxDeductions = [
+      { id: 'health', name: 'Health', amountPerCheck: 6500, reducesFica: true },
+    ];
 
     test('can be edited', async () => {
       await openTakeHome({ preTaxDeductions });

@@ -23,13 +23,16 @@ function expectTotal(text) {
   expect(screen.getByTestId('shift-total')).toHaveTextContent(text);
 }
 
-test.each([false, true])('12:30 AM to 1:15 PM is $255.00 (24-hour clock: %s)', async uses24HourClock => {
-  const app = await renderApp({ data: buildAppData(), uses24HourClock });
-  await openPath('Shifts', 'Add shift', 'Log past shift');
-  await enterShiftTimes(app, '2027-01-12', '00:30', '13:15');
-  expectText('Total for 12h 45m');
-  expectTotal('$255.00');
-});
+test.each([false, true])(
+  '12:30 AM to 1:15 PM is $255.00 (24-hour clock: %s)',
+  async uses24HourClock => {
+    const app = await renderApp({ data: buildAppData(), uses24HourClock });
+    await openPath('Shifts', 'Add shift', 'Log past shift');
+    await enterShiftTimes(app, '2027-01-12', '00:30', '13:15');
+    expectText('Total for 12h 45m');
+    expectTotal('$255.00');
+  },
+);
 
 test.each([
   ['note', () => fillField('Note', 'Clocks went back')],

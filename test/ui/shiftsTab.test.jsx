@@ -189,6 +189,13 @@ describe('templates', () => {
     expectText('A shift can last 24 hours at most.');
   });
 
+  test('a corrected length clears its message', async () => {
+    await openGeneratedTemplate();
+    await fillField('Length in hours', '24');
+    await fillField('Length in minutes', '0');
+    expectNoText('A shift can last 24 hours at most.');
+  });
+
   test('a change offers to update the upcoming shifts', async () => {
     const app = await openGeneratedTemplate();
     await fillField('Unpaid break', '60');

@@ -18,7 +18,7 @@ interface DialButtonProps {
 export function DialButton({ isFilled, onPress, children }: DialButtonProps) {
   const styles = useStyles();
   const dialSize = useDialSize(MAX_DIAL_SIZE, RESERVED_HEIGHT);
-  const size = dialSize * BUTTON_TO_DIAL_RATIO;
+  const size = 2 * Math.round((dialSize * BUTTON_TO_DIAL_RATIO) / 2);
   return (
     <Dial size={dialSize}>
       <Touchable

@@ -1,13 +1,15 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Moon from 'lucide-react-native/icons/moon';
+import Pause from 'lucide-react-native/icons/pause';
 import Zap from 'lucide-react-native/icons/zap';
+import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getEffectiveEnd } from '../../domain/entities/shift';
 import { formatMoney, splitMoney } from '../../domain/money/moneyText';
 import type { RunningPay } from '../../domain/pay/runningPay';
 import { SEGMENT_LABELS, type SegmentType } from '../../domain/pay/segments';
 import { findActiveBreak } from '../../domain/shifts/breaks';
+import { findClockProblem } from '../../domain/shifts/lifecycle';
 import { formatSpokenDuration, formatTimer } from '../../domain/time/durationText';
 import type { Instant } from '../../domain/time/instant';
 import { usePaycheck } from '../../hooks/usePaycheck';
@@ -18,8 +20,10 @@ import { listTickColors } from './dialTicks';
 const MAX_DIAL_SIZE = 330;
 const RESERVED_HEIGHT = 548;
 const CONTENT_TO_DIAL_RATIO = 0.74;
-/** In a smaller dial, or with larger text, the rate chip moves below the dial. */
+/** The rate chip moves below a dial that is smaller than this, or too narrow for its label. */
 const MIN_SIZE_WITH_CHIP = 280;
+const CHIP_LETTER_WIDTH = 6.4;
+const CHIP_PADDING = 44;
 const MAX_FONT_SCALE = 1.2;
 
 const SEGMENT_ICONS: Record<SegmentType, IconComponent> = {
@@ -43,8 +47,11 @@ export function LiveDial() {
   const label = isTakeHome ? 'Take-home estimate' : 'This shift';
   const cents = isTakeHome ? runningPay.netCents : runningPay.grossCents;
   const elapsedSeconds = Math.max(0, now - shift.start);
-  const chip = <RateChip runningPay={runningPay} now={getEffectiveEnd(shift, now)} />;
-  const isChipInside = size >= MIN_SIZE_WITH_CHIP && fontScale <= 1;
+  const chipProps = getChipProps(runningPay, now);
+  const chip = <Chip {...chipProps} />;
+  const isChipInside =
+    chipProps.label.length * CHIP_LETTER_WIDTH * fontScale + CHIP_PADDING <=
+      size * CONTENT_TO_DIAL_RATIO && size >= MIN_SIZE_WITH_CHIP;
 
   return (
     <View style={styles.container}>
@@ -75,21 +82,21 @@ export function LiveDial() {
   );
 }
 
-function RateChip({ runningPay, now }: { runningPay: RunningPay; now: Instant }) {
+function getChipProps(runningPay: RunningPay, now: Instant): ComponentProps<typeof Chip> {
   const { shift, currentType, currentHourlyRateCents } = runningPay;
+  if (findClockProblem(shift, now)) {
+    return { icon: Pause, label: 'Not counting' };
+  }
   const activeBreak = findActiveBreak(shift);
-  return activeBreak ? (
-    <Chip
-      tone="overtime"
-      icon={Coffee}
-      label={`Unpaid break · ${formatTimer(Math.max(0, now - activeBreak.start))}`}
-    />
-  ) : (
-    <Chip
-      icon={SEGMENT_ICONS[currentType]}
-      label={`${SEGMENT_LABELS[currentType]} · ${formatMoney(currentHourlyRateCents)}/h`}
-    />
-  );
+  if (activeBreak) {
+    const timerText = formatTimer(Math.max(0, now - activeBreak.start));
+    return { icon: Coffee, label: `Unpaid break · ${timerText}`, tone: 'overtime' };
+  }
+  const rateText = `${formatMoney(currentHourlyRateCents)}/h`;
+  return {
+    icon: SEGMENT_ICONS[currentType],
+    label: `${SEGMENT_LABELS[currentType]} · ${rateText}`,
+  };
 }
 
 const styles = StyleSheet.create({

@@ -40,9 +40,9 @@ export function RunningContent({ shift }: { shift: Shift }) {
           message={`Your planned ${shift.plannedBreakMinutes} min break comes off at the end.`}
         />
       )}
+      <NotificationOfferBanner />
       <PeriodCard />
       <PayScheduleBanner />
-      <NotificationOfferBanner />
     </>
   );
 }

@@ -61,7 +61,7 @@ export function PeriodBar({
       onPress={onPress}
       style={styles.column}
     >
-      <View style={styles.plot}>
+      <View style={[styles.plot, maxCents > 0 && styles.fullHeight]}>
         {totalCents > 0 && (
           <Text
             variant="caption"
@@ -74,16 +74,17 @@ export function PeriodBar({
           </Text>
         )}
         <View style={styles.bar}>
-          {(parts.length > 0 ? parts : [{ cents: 0, color: colors.track }]).map(
-            ({ cents, color }) => (
-              <View
-                key={color}
-                style={{
-                  height: Math.max(MIN_PART_HEIGHT, (MAX_BAR_HEIGHT * cents) / maxCents),
-                  backgroundColor: color,
-                }}
-              />
-            ),
+          {parts.map(({ cents, color }) => (
+            <View
+              key={color}
+              style={{
+                height: Math.max(MIN_PART_HEIGHT, (MAX_BAR_HEIGHT * cents) / maxCents),
+                backgroundColor: color,
+              }}
+            />
+          ))}
+          {parts.length === 0 && (
+            <View style={{ height: MIN_PART_HEIGHT, backgroundColor: colors.track }} />
           )}
         </View>
       </View>
@@ -96,7 +97,8 @@ export function PeriodBar({
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: spacing.xs },
-  plot: { height: MAX_BAR_HEIGHT + LABEL_HEIGHT, justifyContent: 'flex-end', gap: spacing.xxs },
+  plot: { minHeight: LABEL_HEIGHT, justifyContent: 'flex-end', gap: spacing.xxs },
+  fullHeight: { height: MAX_BAR_HEIGHT + LABEL_HEIGHT },
   bar: {
     gap: spacing.xxs,
     marginHorizontal: spacing.xs + spacing.xxs,

@@ -38,7 +38,7 @@ export function PeriodChart() {
     period,
     amounts: getBarAmounts(selectPaycheck(state, period, now), isTakeHome),
   }));
-  const maxCents = Math.max(1, ...bars.map(({ amounts }) => amounts.totalCents));
+  const maxCents = Math.max(...bars.map(({ amounts }) => amounts.totalCents));
 
   return (
     <Card>
@@ -59,15 +59,27 @@ export function PeriodChart() {
           />
         ))}
       </View>
-      <View aria-hidden style={styles.legend}>
-        {LEGEND.map(({ label, color }) => (
-          <View key={label} style={styles.legendItem}>
-            <Dot color={color} />
-            <Text variant="caption">{label}</Text>
-          </View>
-        ))}
-      </View>
+      {maxCents > 0 ? (
+        <Legend />
+      ) : (
+        <Text variant="hint" align="center">
+          Each pay period you work gets a bar here.
+        </Text>
+      )}
     </Card>
+  );
+}
+
+function Legend() {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {LEGEND.map(({ label, color }) => (
+        <View key={label} style={styles.legendItem}>
+          <Dot color={color} />
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
+    </View>
   );
 }
 

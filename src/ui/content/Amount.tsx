@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextProps } from 'react-native';
+import { getFigureWidthEm } from './figureWidth';
 import { Span, Text } from './Text';
 
 interface AmountProps extends Pick<TextProps, 'aria-label' | 'testID'> {
@@ -14,14 +15,6 @@ interface AmountProps extends Pick<TextProps, 'aria-label' | 'testID'> {
 const FRACTION_SCALE = 30 / 52;
 const LINE_HEIGHT_SCALE = 1.18;
 const MAX_FONT_SCALE = 1.3;
-/** Upper bounds of the advance widths in Figtree Bold with tabular digits, in em. */
-const DIGIT_WIDTH_EM = 0.65;
-const SEPARATOR_WIDTH_EM = 0.3;
-
-function getWidthEm(text: string): number {
-  const separatorCount = text.match(/[.,:]/g)?.length ?? 0;
-  return separatorCount * SEPARATOR_WIDTH_EM + (text.length - separatorCount) * DIGIT_WIDTH_EM;
-}
 
 /** A screen's dominant figure. It fills its parent's width and shrinks to stay on one line. */
 export function Amount({
@@ -35,7 +28,7 @@ export function Amount({
   const { fontScale } = useWindowDimensions();
 
   const preferredSize = fontSize * Math.min(fontScale, MAX_FONT_SCALE);
-  const widthEm = getWidthEm(whole) + getWidthEm(fraction) * FRACTION_SCALE;
+  const widthEm = getFigureWidthEm(whole) + getFigureWidthEm(fraction) * FRACTION_SCALE;
   const size =
     availableWidth > 0 ? Math.min(preferredSize, availableWidth / widthEm) : preferredSize;
 

@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
-import { sizes, spacing } from '../theme/tokens';
+import { sizes, spacing, typography } from '../theme/tokens';
+import { getFigureWidthEm } from './figureWidth';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -12,12 +13,35 @@ export interface Statistic {
   onPress?: () => void;
 }
 
-/** Figures side by side, each read as "value, label". They wrap when they do not fit. */
+const MIN_FONT_SIZE = 15;
+/** The average advance width of a label's letters, in em. */
+const LETTER_WIDTH_EM = 0.48;
+
+/** The largest size, down to `MIN_FONT_SIZE`, at which the figures share a line of `width`. */
+function findFontSize(statistics: Statistic[], width: number, fontScale: number): number {
+  const getRowWidth = (fontSize: number) =>
+    statistics.reduce((sum, { value, label }) => {
+      const labelWidth = label.length * LETTER_WIDTH_EM * typography.hint.fontSize;
+      return (
+        sum + Math.max(getFigureWidthEm(value) * fontSize, labelWidth) * fontScale + spacing.sm
+      );
+    }, -spacing.sm);
+
+  let { fontSize } = typography.statistic;
+  while (fontSize > MIN_FONT_SIZE && getRowWidth(fontSize) > width) {
+    fontSize -= 1;
+  }
+  return fontSize;
+}
+
+/** Figures side by side, each read as "value, label". They shrink to fit, and then wrap. */
 export function StatisticRow({ statistics }: { statistics: Statistic[] }) {
+  const [width, setWidth] = useState(Infinity);
   const [isWrapped, setIsWrapped] = useState(false);
+  const fontSize = findFontSize(statistics, width, useWindowDimensions().fontScale);
 
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {statistics.map((statistic, index) => {
         const isLast = index > 0 && index === statistics.length - 1;
         return (
@@ -26,7 +50,11 @@ export function StatisticRow({ statistics }: { statistics: Statistic[] }) {
             style={styles.column}
             onLayout={isLast ? event => setIsWrapped(event.nativeEvent.layout.y > 0) : undefined}
           >
-            <StatisticCell {...statistic} isRightAligned={isLast && !isWrapped} />
+            <StatisticCell
+              {...statistic}
+              fontSize={fontSize}
+              isRightAligned={isLast && !isWrapped}
+            />
           </View>
         );
       })}
@@ -38,15 +66,16 @@ function StatisticCell({
   value,
   label,
   onPress,
+  fontSize,
   isRightAligned,
-}: Statistic & { isRightAligned: boolean }) {
+}: Statistic & { fontSize: number; isRightAligned: boolean }) {
   const cellProps = {
     'aria-label': `${value}, ${label}`,
     style: [styles.cell, isRightAligned && styles.rightAligned],
   };
   const content = (
     <>
-      <Text variant="statistic" tabular>
+      <Text variant="statistic" tabular style={{ fontSize }}>
         {value}
       </Text>
       <View style={styles.label}>

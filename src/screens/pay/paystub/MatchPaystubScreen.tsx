@@ -18,9 +18,10 @@ import {
   selectToday,
 } from '../../../store/selectors/paycheckSelectors';
 import { getPeriodOfDate } from '../../../store/selectors/periodSelectors';
-import { Button, ButtonRow, DetailScreen, ListCard, SectionHeader, Text } from '../../../ui';
+import { Button, ButtonRow, DetailScreen, ListCard, SectionHeader } from '../../../ui';
+import { NetComparisonCard } from './NetComparisonCard';
 import { PaystubFindings } from './PaystubFindings';
-import { BLANK_PAYSTUB_INPUT, paystubFormSchema } from './paystubForm';
+import { BLANK_PAYSTUB_INPUT, lenientPaystubSchema, paystubFormSchema } from './paystubForm';
 import { PaystubRow } from './PaystubRow';
 import { useUndoableTaxChanges } from './useUndoableTaxChanges';
 
@@ -42,11 +43,15 @@ export function MatchPaystubScreen({ route }: RootScreenProps<'MatchPaystub'>) {
     label: formatDateRange(option, selectToday(state, now)),
   }));
 
-  const { control } = useForm({ resolver, mode: 'onChange', defaultValues: BLANK_PAYSTUB_INPUT });
-  const { data: paystub } = paystubFormSchema.safeParse(useWatch({ control }));
+  const { control, formState } = useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: BLANK_PAYSTUB_INPUT,
+  });
+  const paystub = lenientPaystubSchema.parse(useWatch({ control }));
   const { totals } = selectPaycheck(state, period, now);
   const comparison = comparePaystub(
-    paystub ?? paystubFormSchema.parse(BLANK_PAYSTUB_INPUT),
+    paystub,
     totals.grossCents,
     selectPaycheckContext(state, period).taxContext,
   );
@@ -62,15 +67,13 @@ export function MatchPaystubScreen({ route }: RootScreenProps<'MatchPaystub'>) {
           {canUndo && <Button label="Undo" variant="tinted" onPress={undoChanges} />}
           <Button
             label="Apply adjustments"
-            disabled={!hasAdjustments}
+            disabled={!hasAdjustments || !formState.isValid}
             onPress={() => applyChanges(comparison.adjustments)}
           />
         </ButtonRow>
       }
     >
-      <Text color="mutedText">
-        Copy the amounts for one paycheck, not year-to-date. Leave blank any line you don’t have.
-      </Text>
+      <NetComparisonCard estimatedCents={comparison.estimated.net} paystubCents={paystub.net} />
       <ListCard>
         <OptionRow
           icon={CalendarDays}
@@ -80,7 +83,7 @@ export function MatchPaystubScreen({ route }: RootScreenProps<'MatchPaystub'>) {
           onChange={setDate}
         />
       </ListCard>
-      <SectionHeader title="Paydial’s estimate" trailingText="Your paystub" />
+      <SectionHeader title="Line by line" trailingText="Your paystub" />
       <ListCard>
         {PAYSTUB_LINES.map(line => (
           <PaystubRow key={line} control={control} line={line} comparison={comparison} />

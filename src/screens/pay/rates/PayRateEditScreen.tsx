@@ -19,6 +19,7 @@ import { selectToday } from '../../../store/selectors/paycheckSelectors';
 import { selectCanDeletePayRate } from '../../../store/selectors/shiftSelectors';
 import { Button, DetailScreen, ListCard, Row, Text } from '../../../ui';
 import { RateInputCard } from './RateInputCard';
+import { useRaiseQuestion } from './useRaiseQuestion';
 
 const resolver = zodResolver(z.object({ hourlyRate: rateField, effectiveFrom: z.string() }));
 
@@ -27,6 +28,7 @@ export function PayRateEditScreen({ route }: RootScreenProps<'PayRateEdit'>) {
   const today = selectToday(state, useNow());
   const actions = useActions();
   const confirmDelete = useConfirmDelete();
+  const askAboutRaise = useRaiseQuestion(today);
   const [payRate] = useState(state.payRates.find(({ id }) => id === route.params?.payRateId));
   const [isFirstRate] = useState(state.payRates.length === 0);
   const { control, handleSubmit, formState, setError } = useForm({
@@ -41,7 +43,11 @@ export function PayRateEditScreen({ route }: RootScreenProps<'PayRateEdit'>) {
   const date = useController({ control, name: 'effectiveFrom' });
 
   const savePayRate = handleSubmit(async values => {
-    const result = await actions.savePayRate({ ...values, id: payRate?.id });
+    const draft = payRate ? await askAboutRaise(payRate, values) : values;
+    if (draft === null) {
+      return;
+    }
+    const result = await actions.savePayRate(draft);
     if (!result.ok && result.error.code === 'duplicateRateDate') {
       setError('effectiveFrom', { message: ERROR_TEXTS.duplicateRateDate });
     } else {
@@ -87,7 +93,7 @@ export function PayRateEditScreen({ route }: RootScreenProps<'PayRateEdit'>) {
       <Text variant="hint" align="center">
         {isFirstRate
           ? 'Use your rate before taxes. If you get a raise, add a new rate and your past shifts keep their pay.'
-          : 'A shift uses the rate in effect on the day it starts. For a raise, add a new rate rather than editing the old one.'}
+          : 'A shift uses the rate in effect on the day it starts.'}
       </Text>
     </DetailScreen>
   );

@@ -1,9 +1,8 @@
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { hasPassed, type Shift } from '../../../domain/entities/shift';
+import type { Shift } from '../../../domain/entities/shift';
 import type { Result } from '../../../domain/result';
-import type { Instant } from '../../../domain/time/instant';
 import { useActions } from '../../../hooks/useActions';
 import { useStartScheduledShift } from '../../../hooks/useStartScheduledShift';
 import { Button, ButtonRow } from '../../../ui';
@@ -11,12 +10,11 @@ import { useMarkShift } from '../useMarkShift';
 
 interface ScheduleActionsProps {
   shift: Shift;
-  now: Instant;
   onFinish: (result: Result<unknown>) => void;
 }
 
 /** Start and skip for a scheduled shift, and the way back for a skipped one. */
-export function ScheduleActions({ shift, now, onFinish }: ScheduleActionsProps) {
+export function ScheduleActions({ shift, onFinish }: ScheduleActionsProps) {
   const { updateShift } = useActions();
   const startScheduledShift = useStartScheduledShift();
   const markShift = useMarkShift();
@@ -31,22 +29,15 @@ export function ScheduleActions({ shift, now, onFinish }: ScheduleActionsProps) 
       />
     );
   }
-  return shift.state === 'scheduled' ? (
+  return (
     <ButtonRow>
-      {!hasPassed(shift, now) && (
-        <Button
-          variant="tinted"
-          icon={Play}
-          label="Start now"
-          onPress={() => startScheduledShift(shift.id)}
-        />
-      )}
       <Button
         variant="tinted"
         icon={SkipForward}
         label="Skip"
         onPress={async () => onFinish(await markShift(shift.id, 'skipped'))}
       />
+      <Button icon={Play} label="Start now" onPress={() => startScheduledShift(shift.id)} />
     </ButtonRow>
-  ) : null;
+  );
 }

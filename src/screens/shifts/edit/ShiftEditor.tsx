@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { NoteArea } from '../../../components/FormRows';
 import { RemindersOffBanner } from '../../../components/RemindersOffBanner';
-import { hasPassed, type Shift } from '../../../domain/entities/shift';
+import { hasPassed, isEarningShift, type Shift } from '../../../domain/entities/shift';
 import { applyShiftChanges, type ShiftChanges } from '../../../domain/shifts/shiftChanges';
 import { findEditError } from '../../../domain/shifts/validateShift';
 import { useActions } from '../../../hooks/useActions';
@@ -17,7 +17,7 @@ import { DraftNotices } from './DraftNotices';
 import { GrossPayCard } from './GrossPayCard';
 import { ScheduleActions } from './ScheduleActions';
 import { ShiftFieldsCard } from './ShiftFieldsCard';
-import { getShiftChanges, shiftFormSchema, toFormInput } from './shiftForm';
+import { getShiftChanges, parseLeniently, shiftFormSchema, toFormInput } from './shiftForm';
 import { useSaveShift, type EditMode } from './useSaveShift';
 
 const resolver = zodResolver(shiftFormSchema);
@@ -40,15 +40,16 @@ export function ShiftEditor({ shift, mode }: { shift: Shift; mode: EditMode }) {
   const form = useForm({ resolver, mode: 'onChange', defaultValues: toFormInput(shift) });
   const { control, formState } = form;
 
-  const input = useWatch({ control });
-  const { data: values } = shiftFormSchema.safeParse(input);
-  const changes = values ? getShiftChanges(values, shift) : null;
-  const hasChanges = changes === null || Object.keys(changes).length > 0;
+  const values = parseLeniently(useWatch({ control }), shift);
+  const changes = getShiftChanges(values, shift);
+  const hasChanges = Object.keys(changes).length > 0 || Object.keys(formState.errors).length > 0;
   const finishEditing = useFormExit(hasChanges);
 
-  const draft = changes && applyShiftChanges(shift, changes);
-  const error = draft && findEditError(draft, mode === 'update' ? shift : undefined, state, now);
-  const isPassedSchedule = draft?.state === 'scheduled' && hasPassed(draft, now);
+  const draft = applyShiftChanges(shift, changes);
+  const error = findEditError(draft, mode === 'update' ? shift : undefined, state, now);
+  const isPassedSchedule = draft.state === 'scheduled' && hasPassed(draft, now);
+  const isUneditedSchedule =
+    mode === 'update' && !hasChanges && !isEarningShift(shift) && !isPassedSchedule;
 
   function createSubmitHandler(extraChanges: ShiftChanges) {
     return form.handleSubmit(async submitted => {
@@ -68,36 +69,41 @@ export function ShiftEditor({ shift, mode }: { shift: Shift; mode: EditMode }) {
     }
   }
 
+  const saveButtons = (
+    <ButtonRow>
+      <Button
+        label="Save"
+        variant={isPassedSchedule ? 'tinted' : 'primary'}
+        disabled={formState.isSubmitting}
+        onPress={createSubmitHandler({})}
+      />
+      {isPassedSchedule && (
+        <Button
+          label="Save as worked"
+          disabled={formState.isSubmitting}
+          onPress={createSubmitHandler({ state: 'completed' })}
+        />
+      )}
+    </ButtonRow>
+  );
+
   return (
     <DetailScreen
       title={getTitle(shift, mode)}
       headerTrailing={mode !== 'create' && <DeleteButton noun="shift" onPress={deleteShift} />}
       footer={
-        <ButtonRow>
-          <Button
-            label="Save"
-            variant={isPassedSchedule ? 'tinted' : 'primary'}
-            disabled={formState.isSubmitting}
-            onPress={createSubmitHandler({})}
-          />
-          {isPassedSchedule && (
-            <Button
-              label="Save as worked"
-              disabled={formState.isSubmitting}
-              onPress={createSubmitHandler({ state: 'completed' })}
-            />
-          )}
-        </ButtonRow>
+        isUneditedSchedule ? (
+          <ScheduleActions shift={shift} onFinish={finishEditing} />
+        ) : (
+          saveButtons
+        )
       }
     >
-      {shift.state === 'scheduled' && input.reminderLeadMinutes !== null && <RemindersOffBanner />}
+      {shift.state === 'scheduled' && values.reminderLeadMinutes !== null && <RemindersOffBanner />}
       <ShiftFieldsCard control={control} shift={shift} state={state} error={error} />
-      {draft && <DraftNotices draft={draft} state={state} now={now} />}
+      <DraftNotices draft={draft} state={state} now={now} />
       <NoteArea control={control} name="note" />
-      {draft && <GrossPayCard draft={draft} state={state} />}
-      {mode === 'update' && !hasChanges && (
-        <ScheduleActions shift={shift} now={now} onFinish={finishEditing} />
-      )}
+      <GrossPayCard draft={draft} state={state} />
     </DetailScreen>
   );
 }

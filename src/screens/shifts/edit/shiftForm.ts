@@ -31,6 +31,18 @@ export function toFormInput(shift: Shift): ShiftFormInput {
   };
 }
 
+/** The form's values, in which a field with invalid text has its value in `shift`. */
+export function parseLeniently(input: unknown, shift: Shift): ShiftFormOutput {
+  const { breakMinutes, rateOverrideCents, note } = shiftFormSchema.shape;
+  return shiftFormSchema
+    .extend({
+      breakMinutes: breakMinutes.catch(shift.breakMinutes),
+      rateOverrideCents: rateOverrideCents.catch(shift.rateOverrideCents),
+      note: note.catch(shift.note),
+    })
+    .parse(input);
+}
+
 /** Only the fields that differ from `shift`, so that the others keep their stored values. */
 export function getShiftChanges(values: ShiftFormOutput, shift: Shift): ShiftChanges {
   const { times, breakMinutes, rateOverrideCents, note, reminderLeadMinutes } = values;

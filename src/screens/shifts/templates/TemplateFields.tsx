@@ -27,8 +27,12 @@ export function TemplateFields({ control, preview, canPause }: TemplateFieldsPro
   const startTime = useController({ control, name: 'startTime' }).field;
   const reminder = useController({ control, name: 'reminderLeadMinutes' }).field;
   const active = useController({ control, name: 'active' }).field;
-  const hours = useTextField({ control, name: 'hours' });
-  const minutes = useTextField({ control, name: 'minutes' });
+  const hours = useTextField({ control, name: 'hours', dependentNames: ['breakMinutes'] });
+  const minutes = useTextField({
+    control,
+    name: 'minutes',
+    dependentNames: ['hours', 'breakMinutes'],
+  });
   const lengthError = hours.error ?? minutes.error;
   const isLengthInvalid = lengthError !== undefined;
 

@@ -29,7 +29,7 @@ export function TemplatesScreen({ navigation }: RootScreenProps<'Templates'>) {
     <DetailScreen
       title="Templates"
       headerTrailing={
-        <IconButton icon={Plus} label="Add template" variant="primary" onPress={openNewTemplate} />
+        <IconButton icon={Plus} label="Add template" color="primary" onPress={openNewTemplate} />
       }
     >
       {templates.map(template => (
@@ -41,7 +41,7 @@ export function TemplatesScreen({ navigation }: RootScreenProps<'Templates'>) {
       ))}
       {templates.length > 0 ? (
         <Text variant="hint" align="center">
-          Generate schedules the next 4 weeks, and never adds a shift twice.
+          Generate fills the next 4 weeks, with no duplicates.
         </Text>
       ) : (
         <EmptyState

@@ -12,6 +12,10 @@ import {
 
 const MINUTES_PER_HOUR = 60;
 
+function getDurationMinutes({ hours, minutes }: { hours: number; minutes: number }): number {
+  return Math.round(hours * MINUTES_PER_HOUR) + minutes;
+}
+
 export const templateFormSchema = z
   .object({
     name: nameField,
@@ -23,22 +27,22 @@ export const templateFormSchema = z
     reminderLeadMinutes: z.number().nullable(),
     active: z.boolean(),
   })
-  .transform(({ hours, minutes, ...fields }) => ({
-    ...fields,
-    durationMinutes: Math.round(hours * MINUTES_PER_HOUR) + minutes,
-  }))
-  .refine(({ durationMinutes }) => durationMinutes > 0, {
+  .refine(length => getDurationMinutes(length) > 0, {
     path: ['hours'],
     message: 'Enter how long the shift is.',
   })
-  .refine(({ durationMinutes }) => durationMinutes <= MAX_SHIFT_MINUTES, {
+  .refine(length => getDurationMinutes(length) <= MAX_SHIFT_MINUTES, {
     path: ['hours'],
     message: ERROR_TEXTS.shiftTooLong,
   })
-  .refine(({ durationMinutes, breakMinutes }) => breakMinutes <= durationMinutes, {
+  .refine(values => values.breakMinutes <= getDurationMinutes(values), {
     path: ['breakMinutes'],
     message: ERROR_TEXTS.breakTooLong,
-  });
+  })
+  .transform(({ hours, minutes, ...fields }) => ({
+    ...fields,
+    durationMinutes: getDurationMinutes({ hours, minutes }),
+  }));
 
 export type TemplateFormInput = z.input<typeof templateFormSchema>;
 export type TemplateFormOutput = z.output<typeof templateFormSchema>;
