@@ -56,7 +56,6 @@ const controls = {
   },
   sendCommand: services.systemBridge.sendCommand,
   getSnapshot: services.systemBridge.getSnapshot,
-  getScheduledNotifications: services.notifications.getScheduled,
   pressStartShift: services.notifications.pressStartShift,
   isReady: () => !services.splash.isVisible(),
 };

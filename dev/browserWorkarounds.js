@@ -1,4 +1,11 @@
-import { BackHandler, Dimensions, StyleSheet, Text, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+} from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 /** Makes the Escape key act as Android's back button. */
@@ -24,8 +31,7 @@ function emulateFontScale(fontScale) {
   for (const Component of [Text, TextInput]) {
     const { render } = Component;
     Component.render = (props, ref) => {
-      const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
-      const scale = Math.min(fontScale, maxScale || Infinity);
+      const scale = props.allowFontScaling === false ? 1 : fontScale;
       const { fontSize, lineHeight } = StyleSheet.flatten(props.style);
       const scaledStyle = [
         fontSize && { fontSize: fontSize * scale },
@@ -37,7 +43,7 @@ function emulateFontScale(fontScale) {
 }
 
 /** A browser scrolls a sliding sheet to show its focused input, which leaves the sheet displaced. */
-function keepSheetsInPlace() {
+function preventSheetScroll() {
   document.addEventListener(
     'scroll',
     ({ target }) => {
@@ -54,8 +60,10 @@ export function installBrowserWorkarounds({ fontScale }) {
   enableScreens();
   // BottomSheetTextInput calls this on blur; react-native-web has only its former name.
   TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  // react-native-web lacks this; overlays call it to move screen reader focus.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
   emulateBackButton();
-  keepSheetsInPlace();
+  preventSheetScroll();
   if (fontScale !== 1) {
     emulateFontScale(fontScale);
   }

@@ -7,7 +7,7 @@ const DEFAULT_SETTINGS = {
   notificationPromptAnswer: 'granted',
   allowsExactAlarms: true,
   uses24HourClock: false,
-  /** These two take effect on the next load. */
+  /** `fontScale` and `isReadFailing` take effect on the next load. */
   fontScale: 1,
   isReadFailing: false,
   isWriteFailing: false,

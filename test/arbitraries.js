@@ -23,7 +23,7 @@ export const payRulesArbitrary = fc
   );
 
 /** A few days before each of 2026's DST transitions, and before a new year. */
-export const firstStartArbitrary = fc
+const firstStartArbitrary = fc
   .constantFrom('2026-03-04 00:00', '2026-10-28 00:00', '2026-12-28 00:00')
   .map(localTime => parseLocalTime(localTime));
 

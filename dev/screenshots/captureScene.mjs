@@ -6,7 +6,7 @@ import { openApp } from '../previewPage.js';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const DEFAULT_NOW = Date.parse('2027-01-14T09:41:00-07:00') / 1000;
-const ANIMATION_TIMEOUT_MS = 700;
+const ANIMATION_DELAY_MS = 700;
 const MAX_CAPTURE_HEIGHT = 4000;
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
@@ -55,7 +55,7 @@ export async function captureScene({ browser, url, scene, variant, colorScheme }
   const problems = [];
 
   async function writeImage(fileName) {
-    await setTimeout(ANIMATION_TIMEOUT_MS);
+    await setTimeout(ANIMATION_DELAY_MS);
     await app.page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName) });
     fileNames.push(`screenshots/${fileName}`);
   }

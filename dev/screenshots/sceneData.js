@@ -33,7 +33,7 @@ export function pressRow(app, text) {
 }
 
 /** Steps that open `tabName`, then press each of `rowTexts` in turn. */
-export function createPath(tabName, ...rowTexts) {
+export function createNavigationSteps(tabName, ...rowTexts) {
   return async app => {
     await app.openTab(tabName);
     for (const text of rowTexts) {

@@ -13,7 +13,7 @@ const PLUGINS_DESTINATION = 13;
 
 const errors = [];
 
-function check(condition, message) {
+function assertCondition(condition, message) {
   if (!condition) errors.push(message);
 }
 
@@ -77,7 +77,7 @@ function loadTarget(name, pathsById) {
 function checkObjectIds() {
   const scheme = readText('Paydial.xcodeproj/xcshareddata/xcschemes/Paydial.xcscheme');
   for (const id of new Set(findCaptures(projectText + scheme, /\b([0-9A-F]{24})\b/g))) {
-    check(id in objects, `The project or its scheme refers to the missing object ${id}`);
+    assertCondition(id in objects, `The project or its scheme refers to the missing object ${id}`);
   }
 }
 
@@ -85,18 +85,23 @@ function checkSources({ name, sources }) {
   const expected = [name, ...SHARED_SOURCE_DIRECTORIES].flatMap(directory =>
     listFiles(directory, /\.(swift|mm?)$/),
   );
-  for (const file of expected) check(sources.includes(file), `${name} does not compile ${file}`);
-  for (const file of sources) check(expected.includes(file), `${name} must not compile ${file}`);
+  for (const file of expected)
+    assertCondition(sources.includes(file), `${name} does not compile ${file}`);
+  for (const file of sources)
+    assertCondition(expected.includes(file), `${name} must not compile ${file}`);
 
   const fileNames = sources.map(file => path.basename(file));
-  check(new Set(fileNames).size === fileNames.length, `${name} compiles a file name twice`);
+  assertCondition(
+    new Set(fileNames).size === fileNames.length,
+    `${name} compiles a file name twice`,
+  );
 }
 
 function checkResources({ name, resources, sources }, settings) {
   for (const file of listFiles(name, /\.(xcassets|storyboard|xcprivacy)$/)) {
-    check(resources.includes(file), `${name} does not bundle ${file}`);
+    assertCondition(resources.includes(file), `${name} does not bundle ${file}`);
   }
-  check(fileExists(`${name}/PrivacyInfo.xcprivacy`), `${name} has no privacy manifest`);
+  assertCondition(fileExists(`${name}/PrivacyInfo.xcprivacy`), `${name} has no privacy manifest`);
 
   const code = sources.map(readText).join('\n');
   const fonts = readPlistStrings(settings.INFOPLIST_FILE, 'UIAppFonts');
@@ -106,10 +111,13 @@ function checkResources({ name, resources, sources }, settings) {
   ].map(storyboard => `${storyboard}.storyboard`);
   const resourceNames = resources.map(file => path.basename(file));
   for (const file of [...fonts, ...storyboards]) {
-    check(resourceNames.includes(file), `${name} refers to ${file} but does not bundle it`);
+    assertCondition(
+      resourceNames.includes(file),
+      `${name} refers to ${file} but does not bundle it`,
+    );
   }
   for (const font of findCaptures(code, /Font\.custom\("([^"]+)"/g)) {
-    check(fonts.includes(`${font}.ttf`), `UIAppFonts of ${name} lacks ${font}.ttf`);
+    assertCondition(fonts.includes(`${font}.ttf`), `UIAppFonts of ${name} lacks ${font}.ttf`);
   }
 }
 
@@ -118,7 +126,10 @@ function checkAssets({ name }, settings) {
   for (const assetSet of assetSets) {
     const { images = [] } = JSON.parse(readText(`${assetSet}/Contents.json`));
     for (const { filename } of images) {
-      check(fileExists(`${assetSet}/${filename}`), `${assetSet} lacks the image ${filename}`);
+      assertCondition(
+        fileExists(`${assetSet}/${filename}`),
+        `${assetSet} lacks the image ${filename}`,
+      );
     }
   }
 
@@ -128,21 +139,21 @@ function checkAssets({ name }, settings) {
   const storyboardAssets = findCaptures(storyboards, /<(?:image|namedColor) name="([^"]+)"/g);
   const assetNames = assetSets.map(assetSet => path.parse(assetSet).name);
   for (const asset of [settings.ASSETCATALOG_COMPILER_APPICON_NAME, ...storyboardAssets]) {
-    check(assetNames.includes(asset), `${name} has no asset named ${asset}`);
+    assertCondition(assetNames.includes(asset), `${name} has no asset named ${asset}`);
   }
 }
 
 function checkClasses({ sources }, settings) {
   const code = sources.map(readText).join('\n');
   const [sceneDelegate] = readPlistStrings(settings.INFOPLIST_FILE, 'UISceneDelegateClassName');
-  check(
+  assertCondition(
     code.includes(`class ${sceneDelegate?.split('.').pop()}:`),
     `UISceneDelegateClassName names the missing class ${sceneDelegate}`,
   );
 
   const { modulesProvider } = JSON.parse(readText('../package.json')).codegenConfig.ios;
   for (const className of Object.values(modulesProvider)) {
-    check(
+    assertCondition(
       code.includes(`@implementation ${className}\n`),
       `codegenConfig names the missing class ${className}`,
     );
@@ -155,22 +166,28 @@ function checkAppGroup({ name }, settings) {
     settings.CODE_SIGN_ENTITLEMENTS,
     'com.apple.security.application-groups',
   );
-  check(groups.includes(expected), `The entitlements of ${name} lack the app group ${expected}`);
+  assertCondition(
+    groups.includes(expected),
+    `The entitlements of ${name} lack the app group ${expected}`,
+  );
 }
 
 function checkEmbedding(app, extension) {
   const embeddedProducts = app.phases
     .filter(phase => phase.dstSubfolderSpec === PLUGINS_DESTINATION)
     .flatMap(phase => phase.files.map(id => objects[id].fileRef));
-  check(embeddedProducts.includes(extension.productReference), 'The extension is not embedded');
-  check(
+  assertCondition(
+    embeddedProducts.includes(extension.productReference),
+    'The extension is not embedded',
+  );
+  assertCondition(
     app.dependencies.some(id => objects[id].target === extension.id),
     'The app target does not depend on the extension target',
   );
 }
 
 function checkExtensionSettings(appSettings, settings) {
-  check(
+  assertCondition(
     settings.PRODUCT_BUNDLE_IDENTIFIER.startsWith(`${appSettings.PRODUCT_BUNDLE_IDENTIFIER}.`),
     "The extension's PRODUCT_BUNDLE_IDENTIFIER is not under the app's",
   );
@@ -179,19 +196,22 @@ function checkExtensionSettings(appSettings, settings) {
     'CURRENT_PROJECT_VERSION',
     'IPHONEOS_DEPLOYMENT_TARGET',
   ]) {
-    check(settings[key] === appSettings[key], `${key} differs between the app and the extension`);
+    assertCondition(
+      settings[key] === appSettings[key],
+      `${key} differs between the app and the extension`,
+    );
   }
-  check(
+  assertCondition(
     settings.SWIFT_ACTIVE_COMPILATION_CONDITIONS?.includes('WIDGET_EXTENSION'),
     "The extension's SWIFT_ACTIVE_COMPILATION_CONDITIONS lacks WIDGET_EXTENSION",
   );
-  check(
+  assertCondition(
     readPlistStrings(settings.INFOPLIST_FILE, 'NSExtensionPointIdentifier').includes(
       'com.apple.widgetkit-extension',
     ),
     `${settings.INFOPLIST_FILE} does not declare a WidgetKit extension`,
   );
-  check(
+  assertCondition(
     /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/.test(readText(appSettings.INFOPLIST_FILE)),
     `${appSettings.INFOPLIST_FILE} does not set NSSupportsLiveActivities`,
   );
@@ -201,7 +221,7 @@ checkObjectIds();
 
 const pathsById = new Map(listFileReferences(project.mainGroup));
 for (const file of pathsById.values()) {
-  check(fileExists(file), `The project refers to the missing file ${file}`);
+  assertCondition(fileExists(file), `The project refers to the missing file ${file}`);
 }
 
 const app = loadTarget(APP_TARGET, pathsById);

@@ -11,7 +11,6 @@ interface DateFieldProps {
   /** Shows "Jan 14, 2027" instead of "Thu, Jan 14". */
   showsYear?: boolean;
   isInvalid?: boolean;
-  disabled?: boolean;
 }
 
 export function DateField({ label, value, onChange, showsYear, ...props }: DateFieldProps) {

@@ -19,18 +19,18 @@ interface ShiftRowProps {
   onPress?: () => void;
 }
 
-function listMarks({ shift, overtimeSeconds, nightSeconds }: ShiftPay) {
-  const marks: { label: string; color: ColorName }[] = [];
+function listTags({ shift, overtimeSeconds, nightSeconds }: ShiftPay) {
+  const tags: { label: string; color: ColorName }[] = [];
   if (shift.state === 'skipped') {
-    return [{ label: 'Skipped', color: 'mutedText' }] satisfies typeof marks;
+    return [{ label: 'Skipped', color: 'mutedText' }] satisfies typeof tags;
   }
   if (overtimeSeconds > 0) {
-    marks.push({ label: 'Overtime', color: 'overtimeText' });
+    tags.push({ label: 'Overtime', color: 'overtimeText' });
   }
   if (nightSeconds > 0) {
-    marks.push({ label: 'Night', color: 'nightText' });
+    tags.push({ label: 'Night', color: 'nightText' });
   }
-  return marks;
+  return tags;
 }
 
 function formatTimes({ shift: { start, end } }: ShiftPay, display: TimeDisplay): string {
@@ -50,7 +50,7 @@ export function describeShiftRow(shiftPay: ShiftPay, display: TimeDisplay): stri
     formatDateOfInstant(shiftPay.shift.start, display),
     formatTimes(shiftPay, display),
     formatSpokenDuration(shiftPay.paidSeconds),
-    ...listMarks(shiftPay).map(mark => mark.label),
+    ...listTags(shiftPay).map(tag => tag.label),
     formatGross(shiftPay),
     shiftPay.shift.note,
   ]
@@ -65,12 +65,13 @@ export function ShiftRow({ shiftPay, display, templateName, onPress }: ShiftRowP
     <Row
       aria-label={onPress && describeShiftRow(shiftPay, display)}
       leading={<DateBadge date={getLocalDate(shift.start, display.timeZone)} />}
-      title={formatTimes(shiftPay, display)}
+      // No-break spaces let a narrow row wrap only between the two times.
+      title={formatTimes(shiftPay, display).replace(/ (?=[AP]M)/g, '\u00A0')}
       titleColor={shift.state === 'skipped' ? 'mutedText' : undefined}
       hint={
         <>
           {formatDuration(shiftPay.paidSeconds)}
-          {listMarks(shiftPay).map(({ label, color }) => (
+          {listTags(shiftPay).map(({ label, color }) => (
             <Span key={label}>
               {' · '}
               <Span weight="bold" color={color}>

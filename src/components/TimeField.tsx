@@ -10,7 +10,6 @@ interface TimeFieldProps {
   value: TimeOfDay;
   onChange: (value: TimeOfDay) => void;
   isInvalid?: boolean;
-  disabled?: boolean;
 }
 
 export function TimeField({ label, value, onChange, ...props }: TimeFieldProps) {

@@ -1,5 +1,7 @@
 import type { PayFrequency } from '../domain/entities/payRules';
 import type { FilingStatus } from '../domain/entities/taxSettings';
+import { formatSpokenDuration } from '../domain/time/durationText';
+import { SECONDS_PER_MINUTE } from '../domain/time/instant';
 import type { Option } from '../ui';
 
 export const FREQUENCY_LABELS: Record<PayFrequency, string> = {
@@ -17,4 +19,11 @@ export const FILING_STATUS_LABELS: Record<FilingStatus, string> = {
 
 export function toOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
+}
+
+/** "1 hour before" or "No reminder" */
+export function formatReminderLead(leadMinutes: number | null): string {
+  return leadMinutes === null
+    ? 'No reminder'
+    : `${formatSpokenDuration(leadMinutes * SECONDS_PER_MINUTE)} before`;
 }

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../domain/time/calendarDate';
 import {
+  selectIsTakeHome,
   selectCurrentPeriod,
   selectPaycheck,
   selectToday,
@@ -22,6 +23,6 @@ export function usePaycheck(date?: CalendarDate) {
     now,
     today: selectToday(state, now),
     paycheck: selectPaycheck(state, period, now),
-    isTakeHome: state.taxSettings.displayMode === 'net',
+    isTakeHome: selectIsTakeHome(state),
   };
 }

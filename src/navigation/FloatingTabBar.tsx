@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Timer from 'lucide-react-native/icons/timer';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import {
   createThemedStyles,
@@ -53,7 +53,9 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              // iOS has no tab trait; VoiceOver announces a selected button instead.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
+              testID={`tab-${route.name}`}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={route.name}

@@ -1,8 +1,8 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { RECOVERY_KEY_PREFIX } from '../domain/entities/appData';
-import { DELETED_VALUE, listKeys, loadStoredData } from './loadStoredData';
+import { listKeys, loadStoredData } from './loadStoredData';
 import type { Repository } from './repository';
-import { encodeEntries, SHIFTS_KEY_PREFIX } from './storedFormat';
+import { DELETED_VALUE, encodeEntries, SHIFTS_KEY_PREFIX } from './storedFormat';
 
 /** `storage` must come from `createAsyncStorage`, whose `setMany` is one transaction. */
 export function createAsyncStorageRepository(storage: AsyncStorage): Repository {

@@ -6,6 +6,7 @@ import type { LoadedData, LoadResult } from './repository';
 import {
   decodeFormatVersion,
   decodeMonth,
+  DELETED_VALUE,
   ENTITY_DECODERS,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
@@ -14,9 +15,6 @@ import {
   type Decoded,
   type SingleKeyEntityName,
 } from './storedFormat';
-
-/** An empty value stands for a deleted one, because a `setMany` transaction cannot delete. */
-export const DELETED_VALUE = '';
 
 const ENTITY_NAMES: EntityName[] = [...SINGLE_KEY_ENTITY_NAMES, 'shiftsByMonth'];
 

@@ -14,6 +14,9 @@ export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SHIFTS_KEY_PREFIX = 'shifts:';
 
+/** An empty value stands for a deleted one, because a `setMany` transaction cannot delete. */
+export const DELETED_VALUE = '';
+
 /** An entity that is stored whole, under its own name. */
 export type SingleKeyEntityName = Exclude<EntityName, 'shiftsByMonth'>;
 

@@ -26,7 +26,9 @@ export function requireReadable(state: AppState, entityNames: readonly string[])
 }
 
 export function requireAllReadable(state: AppState): void {
-  requireReadable(state, state.unreadableEntities);
+  if (state.unreadableEntities.length > 0) {
+    throw new StorageError('readFailed');
+  }
 }
 
 /** Loads every entity at launch and, on later calls, only those that are still unreadable. */

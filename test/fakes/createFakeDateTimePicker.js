@@ -6,7 +6,6 @@ export function createFakeDateTimePicker() {
         pending = { request, resolve };
       }),
 
-    getRequest: () => pending?.request ?? null,
     /** Closes the open picker with `value`; null cancels it. */
     resolveRequest(value) {
       if (pending === null) {

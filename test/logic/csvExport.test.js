@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { sumBy } from '../../src/domain/money/cents';
+import { sumBy } from '../../src/domain/sumBy';
 import { selectAllTimeTotals } from '../../src/store/selectors/paycheckSelectors';
 import { completedShiftsArbitrary, payRulesArbitrary, PROPERTY_OPTIONS } from '../arbitraries';
 import { buildTestShift, NIGHT_RULES } from '../builders';

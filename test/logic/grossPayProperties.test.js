@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
-import { sumBy } from '../../src/domain/money/cents';
 import { calculateShiftPays } from '../../src/domain/pay/periodPay';
+import { sumBy } from '../../src/domain/sumBy';
 import { selectCurrentPaycheck } from '../../src/store/selectors/paycheckSelectors';
 import {
   selectCompletedShiftPay,

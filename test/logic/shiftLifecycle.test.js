@@ -15,7 +15,7 @@ function listShifts(app) {
   return listAllShifts(app.getState().shiftsByMonth);
 }
 
-async function workFor(app, seconds) {
+async function runShiftFor(app, seconds) {
   await app.actions.startShift();
   app.clock.advance(seconds);
   return app.actions.endShift();
@@ -80,14 +80,14 @@ describe('Start', () => {
 
   test('is allowed in the minute in which the last shift ended', async () => {
     const app = await startTestStore();
-    await workFor(app, HOUR + 20);
+    await runShiftFor(app, HOUR + 20);
     expect((await app.actions.startShift()).ok).toBe(true);
   });
 });
 
 describe('End', () => {
   test('in the second of Start saves one second', async () => {
-    const { value: shift } = await workFor(await startTestStore(), 0);
+    const { value: shift } = await runShiftFor(await startTestStore(), 0);
     expect(shift.end - shift.start).toBe(1);
   });
 
@@ -103,19 +103,19 @@ describe('End', () => {
     [4 * HOUR + 1, 30],
   ])('after %i s of an 8 h plan applies a break of %i minutes', async (seconds, breakMinutes) => {
     const app = await startTestStore({ data: { shifts: [scheduledShift] } });
-    expect((await workFor(app, seconds)).value.breakMinutes).toBe(breakMinutes);
+    expect((await runShiftFor(app, seconds)).value.breakMinutes).toBe(breakMinutes);
   });
 
   test.each([DAY + 1, -1])('%i s after the start asks for the finish time', async seconds => {
     const app = await startTestStore();
-    expect((await workFor(app, seconds)).error).toEqual({ code: 'needsFinishTime' });
+    expect((await runShiftFor(app, seconds)).error).toEqual({ code: 'needsFinishTime' });
     expect(selectRunningShift(app.getState())).toBeDefined();
   });
 
   test('that would overlap a completed shift leaves the shift running', async () => {
     const laterShift = buildTestShift('2027-01-14 12:00', '2027-01-14 13:00');
     const app = await startTestStore({ data: { shifts: [laterShift] } });
-    expect((await workFor(app, 5 * HOUR)).error.code).toBe('overlap');
+    expect((await runShiftFor(app, 5 * HOUR)).error.code).toBe('overlap');
     expect(selectRunningShift(app.getState())).toBeDefined();
   });
 });
@@ -123,26 +123,26 @@ describe('End', () => {
 describe('undoing', () => {
   test('Discard removes an unscheduled shift', async () => {
     const app = await startTestStore();
-    await app.actions.discardShift((await workFor(app, 20)).value.id);
+    await app.actions.discardShift((await runShiftFor(app, 20)).value.id);
     expect(listShifts(app)).toEqual([]);
   });
 
   test('Discard returns a scheduled shift to its schedule', async () => {
     const app = await startTestStore({ data: { shifts: [scheduledShift] } });
-    await app.actions.discardShift((await workFor(app, 20)).value.id);
+    await app.actions.discardShift((await runShiftFor(app, 20)).value.id);
     const { state, start, end, breakMinutes, reminderAt } = scheduledShift;
     expect(listShifts(app)).toMatchObject([{ state, start, end, breakMinutes, reminderAt }]);
   });
 
   test('Discard refuses a shift longer than a minute', async () => {
     const app = await startTestStore();
-    const { value: shift } = await workFor(app, MINUTE + 1);
+    const { value: shift } = await runShiftFor(app, MINUTE + 1);
     expect((await app.actions.discardShift(shift.id)).ok).toBe(false);
   });
 
   test('"Still working" removes the applied planned break', async () => {
     const app = await startTestStore({ data: { shifts: [scheduledShift] } });
-    const { value: shift } = await workFor(app, 8 * HOUR);
+    const { value: shift } = await runShiftFor(app, 8 * HOUR);
     expect((await app.actions.reopenShift(shift.id)).value).toMatchObject({
       state: 'running',
       end: null,

@@ -17,12 +17,12 @@ async function launchOnEntries(entries, faults) {
   return { storage, app: await launchStore(createTestDevice({ repository })) };
 }
 
-function launchWith(changedEntries, faults) {
+function launchWithChangedEntries(changedEntries, faults) {
   return launchOnEntries({ ...storedEntries, ...changedEntries }, faults);
 }
 
 test('the version 1 fixture opens whole, and opening it writes nothing', async () => {
-  const { app, storage } = await launchWith({});
+  const { app, storage } = await launchWithChangedEntries({});
   expect(app.getState().storageNotice).toBeNull();
   expect(listAllShifts(app.getState().shiftsByMonth)).toHaveLength(5);
   expect(selectAllTimeTotals(app.getState(), app.clock.getNow()).grossCents).toBe(36_900);
@@ -36,7 +36,7 @@ test('records without the optional fields take their defaults', async () => {
         ? undefined
         : value,
     );
-  const { app } = await launchWith({
+  const { app } = await launchWithChangedEntries({
     [JANUARY_KEY]: omitOptionalFields(storedEntries[JANUARY_KEY]),
     taxSettings: omitOptionalFields(storedEntries.taxSettings),
   });
@@ -50,7 +50,7 @@ test('the default anchor is stored at first use and does not drift', async () =>
 });
 
 test('erasing clears every key', async () => {
-  const { app, storage } = await launchWith({});
+  const { app, storage } = await launchWithChangedEntries({});
   await app.actions.eraseAllData();
   await app.waitForSynchronization();
   expect(await storage.readEntries()).toEqual({});
@@ -65,34 +65,37 @@ describe('corrupt data', () => {
   ]);
 
   test.each(corruptions)('%s %s: the app opens and other keys are intact', async (key, _, text) => {
-    const { app, storage } = await launchWith({ [key]: text });
+    const { app, storage } = await launchWithChangedEntries({ [key]: text });
     const { [key]: _corruptEntry, ...otherEntries } = storedEntries;
     expect(app.getState().status).toBe('ready');
     expect(await storage.readEntries()).toMatchObject(otherEntries);
   });
 
   test('valid shifts beside an invalid one load', async () => {
-    const { app } = await launchWith({
+    const { app } = await launchWithChangedEntries({
       [JANUARY_KEY]: JSON.stringify([{ id: 7 }, ...januaryShifts]),
     });
     expect(app.getState().shiftsByMonth['2027-01']).toEqual(januaryShifts);
   });
 
   test('its text is kept under a recovery key, and goes into the backup', async () => {
-    const { app } = await launchWith({ templates: '[{"id":' });
+    const { app } = await launchWithChangedEntries({ templates: '[{"id":' });
     await app.actions.shareBackup();
     const { recoveredValues } = JSON.parse(app.files.getCachedFiles()[0].contents);
     expect(Object.values(recoveredValues)).toContain('[{"id":');
   });
 
   test('it is reported once', async () => {
-    const { app } = await launchWith({ templates: '[{"id":' });
+    const { app } = await launchWithChangedEntries({ templates: '[{"id":' });
     expect(app.getState().storageNotice.corruptEntities).toEqual(['templates']);
     expect((await launchStore(app)).getState().storageNotice).toBeNull();
   });
 
   test('it stays in place when its recovery copy cannot be written', async () => {
-    const { app, storage } = await launchWith({ templates: '[{"id":' }, { isWriteFailing: true });
+    const { app, storage } = await launchWithChangedEntries(
+      { templates: '[{"id":' },
+      { isWriteFailing: true },
+    );
     expect(app.getState().unreadableEntities).toEqual(['templates']);
     expect((await storage.readEntries()).templates).toBe('[{"id":');
   });
@@ -102,7 +105,7 @@ describe('a failed read', () => {
   const newRate = { hourlyRate: 3000, effectiveFrom: '2027-06-01' };
 
   test('starts the entity empty, with a notice', async () => {
-    const { app } = await launchWith({}, { unreadableKeyPrefix: 'payRates' });
+    const { app } = await launchWithChangedEntries({}, { unreadableKeyPrefix: 'payRates' });
     expect(app.getState()).toMatchObject({
       payRates: [],
       storageNotice: { unreadableEntities: ['payRates'] },
@@ -110,27 +113,36 @@ describe('a failed read', () => {
   });
 
   test('is never overwritten', async () => {
-    const { app, storage } = await launchWith({}, { unreadableKeyPrefix: 'payRates' });
+    const { app, storage } = await launchWithChangedEntries(
+      {},
+      { unreadableKeyPrefix: 'payRates' },
+    );
     expect((await app.actions.savePayRate(newRate)).error.code).toBe('readFailed');
     expect(await storage.readEntries()).toEqual(storedEntries);
   });
 
   test('is retried before a write, which then keeps the stored records', async () => {
-    const { app, storage } = await launchWith({}, { unreadableKeyPrefix: 'payRates' });
+    const { app, storage } = await launchWithChangedEntries(
+      {},
+      { unreadableKeyPrefix: 'payRates' },
+    );
     storage.faults.unreadableKeyPrefix = null;
     await app.actions.savePayRate(newRate);
     expect(app.getState().payRates.map(rate => rate.hourlyRate)).toEqual([1850, 2000, 3000]);
   });
 
   test('of the pay rules does not store the defaults over them', async () => {
-    const { app, storage } = await launchWith({}, { unreadableKeyPrefix: 'payRules' });
+    const { app, storage } = await launchWithChangedEntries(
+      {},
+      { unreadableKeyPrefix: 'payRules' },
+    );
     await app.actions.savePayRate(newRate);
     expect((await storage.readEntries()).payRules).toBe(storedEntries.payRules);
   });
 });
 
 test('a failed write leaves the state unchanged', async () => {
-  const { app } = await launchWith({}, { isWriteFailing: true });
+  const { app } = await launchWithChangedEntries({}, { isWriteFailing: true });
   const state = app.getState();
   expect((await app.actions.endShift()).error.code).toBe('writeFailed');
   expect(app.getState()).toBe(state);

@@ -159,7 +159,7 @@ describe('the notification permission', () => {
   test('once denied, has a banner that opens the settings and goes when granted', async () => {
     const app = await scheduleShift({ permission: 'undetermined', promptAnswer: 'denied' });
     await pressButton('Turn on reminders');
-    await pressButton('Settings');
+    await pressRow('Settings');
     expect(app.services.notifications.getOpenedSettings()).toEqual(['notifications']);
 
     app.services.notifications.setStatus({ permission: 'granted' });

@@ -1,25 +1,33 @@
 import { buildAppData, buildPayRate, parseLocalTime } from '../../../test/builders';
-import { buildDemoData, chainSteps, createPath } from '../sceneData';
+import { buildDemoData, chainSteps, createNavigationSteps } from '../sceneData';
 
 const data = buildDemoData();
 const largeData = buildDemoData({ payRates: [buildPayRate(15_432)] });
-const openBreakdown = createPath('Pay', 'Projected paycheck');
-const openPaystub = createPath('Pay', 'Projected paycheck', 'Match my paystub');
+const openBreakdown = createNavigationSteps('Pay', 'Projected paycheck');
+const openPaystub = createNavigationSteps('Pay', 'Projected paycheck', 'Match my paystub');
 
 export default [
-  { name: 'pay-empty', steps: createPath('Pay') },
-  { name: 'pay', data, steps: createPath('Pay') },
+  { name: 'pay-empty', steps: createNavigationSteps('Pay') },
+  { name: 'pay', data, steps: createNavigationSteps('Pay') },
   {
     name: 'pay-take-home-awaiting-payday',
     data: buildDemoData({ taxSettings: { displayMode: 'net' } }),
     now: parseLocalTime('2027-01-19 09:41'),
-    steps: createPath('Pay'),
+    steps: createNavigationSteps('Pay'),
   },
-  { name: 'pay-large-amount', data: largeData, steps: createPath('Pay') },
-  { name: 'pay-periods', data, steps: createPath('Pay', 'See all') },
-  { name: 'pay-periods-empty', data: buildAppData(), steps: createPath('Pay', 'See all') },
-  { name: 'pay-period-details', data, steps: createPath('Pay', 'Dec 21') },
-  { name: 'pay-period-details-empty', data: buildAppData(), steps: createPath('Pay', 'Dec 21') },
+  { name: 'pay-large-amount', data: largeData, steps: createNavigationSteps('Pay') },
+  { name: 'pay-periods', data, steps: createNavigationSteps('Pay', 'See all') },
+  {
+    name: 'pay-periods-empty',
+    data: buildAppData(),
+    steps: createNavigationSteps('Pay', 'See all'),
+  },
+  { name: 'pay-period-details', data, steps: createNavigationSteps('Pay', 'Dec 21') },
+  {
+    name: 'pay-period-details-empty',
+    data: buildAppData(),
+    steps: createNavigationSteps('Pay', 'Dec 21'),
+  },
   { name: 'pay-breakdown', data, steps: openBreakdown },
   { name: 'pay-breakdown-no-state', data: buildAppData(), steps: openBreakdown },
   {
@@ -50,7 +58,10 @@ export default [
       await app.fillField('Net pay', '1247.61');
     }),
   },
-  { name: 'pay-rate-first', steps: createPath('Now', 'Set your pay rate first') },
-  { name: 'pay-rate-edit', data, steps: createPath('Pay', '\\$20.00 an hour') },
-  { name: 'pay-rate-invalid', steps: createPath('Now', 'Set your pay rate first', 'Save') },
+  { name: 'pay-rate-first', steps: createNavigationSteps('Now', 'Set your pay rate first') },
+  { name: 'pay-rate-edit', data, steps: createNavigationSteps('Pay', '\\$20.00 an hour') },
+  {
+    name: 'pay-rate-invalid',
+    steps: createNavigationSteps('Now', 'Set your pay rate first', 'Save'),
+  },
 ];

@@ -1,6 +1,6 @@
 import { serializeBackup } from '../../../src/domain/transfer/backup';
 import { buildAppData, parseLocalTime } from '../../../test/builders';
-import { buildDemoData, chainSteps, createPath, NOTIFICATIONS_ON } from '../sceneData';
+import { buildDemoData, chainSteps, createNavigationSteps, NOTIFICATIONS_ON } from '../sceneData';
 
 const data = buildDemoData();
 const backupText = serializeBackup({
@@ -9,12 +9,12 @@ const backupText = serializeBackup({
   recoveredValues: {},
 });
 
-const openPayRules = createPath('Settings', 'Pay Rules');
-const openTakeHome = createPath('Settings', 'Take-Home Estimate');
-const openReminders = createPath('Settings', 'Reminders & Shortcuts');
+const openPayRules = createNavigationSteps('Settings', 'Pay Rules');
+const openTakeHome = createNavigationSteps('Settings', 'Take-Home Estimate');
+const openReminders = createNavigationSteps('Settings', 'Reminders & Shortcuts');
 
 export default [
-  { name: 'settings', data, settings: NOTIFICATIONS_ON, steps: createPath('Settings') },
+  { name: 'settings', data, settings: NOTIFICATIONS_ON, steps: createNavigationSteps('Settings') },
   {
     name: 'settings-pay-rules-unconfirmed',
     data: buildAppData({ preferences: { isPayScheduleConfirmed: false } }),
@@ -37,12 +37,12 @@ export default [
   {
     name: 'settings-filing-status',
     data,
-    steps: createPath('Settings', 'Take-Home Estimate', 'Filing status'),
+    steps: createNavigationSteps('Settings', 'Take-Home Estimate', 'Filing status'),
   },
   {
     name: 'settings-deduction',
     data,
-    steps: createPath('Settings', 'Take-Home Estimate', 'Health insurance'),
+    steps: createNavigationSteps('Settings', 'Take-Home Estimate', 'Health insurance'),
   },
   { name: 'settings-reminders', data, steps: openReminders },
   {
@@ -54,9 +54,9 @@ export default [
   {
     name: 'settings-erase',
     data,
-    steps: createPath('Settings', 'Reminders & Shortcuts', 'Erase all data'),
+    steps: createNavigationSteps('Settings', 'Reminders & Shortcuts', 'Erase all data'),
   },
-  { name: 'settings-backup', data, steps: createPath('Settings', 'Backup & Restore') },
+  { name: 'settings-backup', data, steps: createNavigationSteps('Settings', 'Backup & Restore') },
   { name: 'settings-restore', steps: app => app.chooseFile('Restore from a backup', backupText) },
   {
     name: 'settings-restore-refused',

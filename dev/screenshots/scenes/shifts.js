@@ -1,5 +1,11 @@
 import { buildAppData, buildPayRate, buildTestShift, parseLocalTime } from '../../../test/builders';
-import { buildDemoData, chainSteps, createPath, LONG_NOTE, NOTIFICATIONS_ON } from '../sceneData';
+import {
+  buildDemoData,
+  chainSteps,
+  createNavigationSteps,
+  LONG_NOTE,
+  NOTIFICATIONS_ON,
+} from '../sceneData';
 
 const data = buildDemoData();
 const notificationsOff = { notificationPermission: 'denied' };
@@ -10,21 +16,21 @@ const largeData = buildDemoData({
   shifts: [{ ...nightShift, note: LONG_NOTE, timeZone: 'America/New_York' }],
 });
 
-const openUpcoming = chainSteps(createPath('Shifts'), app =>
+const openUpcoming = chainSteps(createNavigationSteps('Shifts'), app =>
   app.page.getByRole('radio', { name: 'Upcoming' }).click(),
 );
-const openTemplates = createPath('Shifts', 'Shifts menu', 'Templates');
+const openTemplates = createNavigationSteps('Shifts', 'Shifts menu', 'Templates');
 
 export default [
-  { name: 'shifts-empty', steps: createPath('Shifts') },
-  { name: 'shifts-completed', data, steps: createPath('Shifts') },
-  { name: 'shifts-large-amount', data: largeData, steps: createPath('Shifts') },
+  { name: 'shifts-empty', steps: createNavigationSteps('Shifts') },
+  { name: 'shifts-completed', data, steps: createNavigationSteps('Shifts') },
+  { name: 'shifts-large-amount', data: largeData, steps: createNavigationSteps('Shifts') },
   {
     name: 'shifts-deleted',
     data,
-    steps: chainSteps(createPath('Shifts'), app => app.swipeLeft(/^Mon, Jan 11/)),
+    steps: chainSteps(createNavigationSteps('Shifts'), app => app.swipeLeft(/^Mon, Jan 11/)),
   },
-  { name: 'shifts-add-menu', data, steps: createPath('Shifts', 'Add shift') },
+  { name: 'shifts-add-menu', data, steps: createNavigationSteps('Shifts', 'Add shift') },
   { name: 'shifts-upcoming-empty', steps: openUpcoming },
   {
     name: 'shifts-upcoming',
@@ -36,13 +42,17 @@ export default [
   {
     name: 'shift-edit',
     data: buildDemoData({ shifts: [nightShift] }),
-    steps: createPath('Shifts', 'Wed, Jan 13'),
+    steps: createNavigationSteps('Shifts', 'Wed, Jan 13'),
   },
-  { name: 'shift-edit-long-note', data: largeData, steps: createPath('Shifts', 'Wed, Jan 13') },
+  {
+    name: 'shift-edit-long-note',
+    data: largeData,
+    steps: createNavigationSteps('Shifts', 'Wed, Jan 13'),
+  },
   {
     name: 'shift-edit-invalid',
     data,
-    steps: chainSteps(createPath('Shifts', 'Add shift', 'Log past shift'), async app => {
+    steps: chainSteps(createNavigationSteps('Shifts', 'Add shift', 'Log past shift'), async app => {
       await app.pickValue('Start date', '2027-01-12');
       await app.fillField('Different rate', '20000');
     }),
@@ -50,18 +60,18 @@ export default [
   {
     name: 'shift-edit-running',
     data: buildAppData({ shifts: [buildTestShift('2027-01-14 07:00', null)] }),
-    steps: createPath('Now', 'Started'),
+    steps: createNavigationSteps('Now', 'Started'),
   },
   {
     name: 'shift-edit-scheduled',
     data,
     settings: NOTIFICATIONS_ON,
-    steps: chainSteps(openUpcoming, createPath('Shifts', 'Fri, Jan 15')),
+    steps: chainSteps(openUpcoming, createNavigationSteps('Shifts', 'Fri, Jan 15')),
   },
   {
     name: 'shift-edit-reminder-prompt',
     data: buildAppData(),
-    steps: createPath('Shifts', 'Add shift', 'Schedule shift', 'Save'),
+    steps: createNavigationSteps('Shifts', 'Add shift', 'Schedule shift', 'Save'),
   },
   { name: 'templates-empty', steps: openTemplates },
   { name: 'templates', data, steps: openTemplates },
@@ -69,11 +79,11 @@ export default [
     name: 'template-edit',
     data: askedData,
     settings: notificationsOff,
-    steps: createPath('Shifts', 'Shifts menu', 'Templates', 'Opening'),
+    steps: createNavigationSteps('Shifts', 'Shifts menu', 'Templates', 'Opening'),
   },
   {
     name: 'template-edit-invalid',
     settings: NOTIFICATIONS_ON,
-    steps: createPath('Shifts', 'Shifts menu', 'Templates', 'Add template', 'Save'),
+    steps: createNavigationSteps('Shifts', 'Shifts menu', 'Templates', 'Add template', 'Save'),
   },
 ];

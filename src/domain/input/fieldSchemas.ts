@@ -19,7 +19,7 @@ function createHundredthsField(formatMessage: string) {
   return z.string().transform(parseHundredths).pipe(z.number(formatMessage));
 }
 
-export function createMoneyField(minCents: Cents, maxCents: Cents): FieldSchema<Cents> {
+function createMoneyField(minCents: Cents, maxCents: Cents): FieldSchema<Cents> {
   return createHundredthsField('Enter an amount like 18.50.').refine(
     cents => cents >= minCents && cents <= maxCents,
     `Enter an amount from ${formatMoney(minCents)} to ${formatMoney(maxCents)}.`,

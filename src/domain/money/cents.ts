@@ -15,7 +15,3 @@ export function divideRoundingHalfUp(numerator: bigint, denominator: bigint): nu
 export function scaleCents(cents: Cents, numerator: number, denominator: number): Cents {
   return divideRoundingHalfUp(BigInt(cents) * BigInt(numerator), BigInt(denominator));
 }
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}

@@ -68,10 +68,6 @@ export function findPayPeriod(schedule: PaySchedule, date: CalendarDate): PayPer
   }
 }
 
-export function getPreviousPeriod(schedule: PaySchedule, period: PayPeriod): PayPeriod {
-  return findPayPeriod(schedule, addDays(period.startDate, -1));
-}
-
 export function getNextPeriod(schedule: PaySchedule, period: PayPeriod): PayPeriod {
   return findPayPeriod(schedule, addDays(period.endDate, 1));
 }

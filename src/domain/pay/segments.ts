@@ -2,7 +2,7 @@ import type { PayRules } from '../entities/payRules';
 import { BASIS_POINT_SCALE, divideRoundingHalfUp, type Cents } from '../money/cents';
 import { SECONDS_PER_HOUR } from '../time/instant';
 
-export const SEGMENT_TYPES = ['base', 'night', 'overtime', 'nightOvertime'] as const;
+const SEGMENT_TYPES = ['base', 'night', 'overtime', 'nightOvertime'] as const;
 
 export type SegmentType = (typeof SEGMENT_TYPES)[number];
 
@@ -29,7 +29,7 @@ export function isOvertime(type: SegmentType): boolean {
   return type === 'overtime' || type === 'nightOvertime';
 }
 
-export function isNight(type: SegmentType): boolean {
+function isNight(type: SegmentType): boolean {
   return type === 'night' || type === 'nightOvertime';
 }
 

@@ -1,8 +1,9 @@
 import type { AppData } from '../entities/appData';
 import { findPayRate } from '../entities/payRate';
 import { getShiftDate, type Shift } from '../entities/shift';
-import { sumBy, type Cents } from '../money/cents';
+import type { Cents } from '../money/cents';
 import { listBreakIntervals } from '../shifts/breaks';
+import { sumBy } from '../sumBy';
 import type { CalendarDate } from '../time/calendarDate';
 import type { Instant, Interval } from '../time/instant';
 import { getZone } from '../time/zonedTime';

@@ -1,5 +1,5 @@
 import { getEffectiveEnd, type RecordedBreak, type Shift } from '../entities/shift';
-import { sumBy } from '../money/cents';
+import { sumBy } from '../sumBy';
 import { SECONDS_PER_MINUTE, type Instant, type Interval } from '../time/instant';
 
 export function findActiveBreak(shift: Shift): RecordedBreak | undefined {

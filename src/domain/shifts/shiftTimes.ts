@@ -12,7 +12,7 @@ export interface ShiftTimes extends Interval {
   isEndDatePicked: boolean;
 }
 
-export function withLocalDate(instant: Instant, date: CalendarDate, timeZone: string): Instant {
+function withLocalDate(instant: Instant, date: CalendarDate, timeZone: string): Instant {
   if (getLocalDate(instant, timeZone) === date) {
     return instant;
   }
@@ -20,7 +20,7 @@ export function withLocalDate(instant: Instant, date: CalendarDate, timeZone: st
   return toInstant(date, getLocalTime(instant, timeZone), timeZone) + seconds;
 }
 
-export function withLocalTime(instant: Instant, time: TimeOfDay, timeZone: string): Instant {
+function withLocalTime(instant: Instant, time: TimeOfDay, timeZone: string): Instant {
   return getLocalTime(instant, timeZone) === time
     ? instant
     : toInstant(getLocalDate(instant, timeZone), time, timeZone);

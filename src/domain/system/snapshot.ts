@@ -57,7 +57,7 @@ function buildSnapshotShift(shift: Shift, context: PaycheckContext, now: Instant
   };
 }
 
-function getState(runningShift: Shift | undefined, hasPayRate: boolean): Snapshot['state'] {
+function getSnapshotState(runningShift: Shift | undefined, hasPayRate: boolean): Snapshot['state'] {
   if (runningShift) {
     return findActiveBreak(runningShift) ? 'onBreak' : 'running';
   }
@@ -76,7 +76,7 @@ export function buildSnapshot(
   return {
     version: SNAPSHOT_VERSION,
     generatedAt: now,
-    state: getState(runningPay?.shift, payRate !== undefined),
+    state: getSnapshotState(runningPay?.shift, payRate !== undefined),
     displayMode: context.taxContext.taxSettings.displayMode,
     hourlyRateCents: runningPay?.rateCents ?? payRate?.hourlyRate ?? null,
     period: {

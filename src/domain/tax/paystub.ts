@@ -1,5 +1,6 @@
 import type { TaxSettings } from '../entities/taxSettings';
-import { BASIS_POINT_SCALE, scaleCents, sumBy, type Cents } from '../money/cents';
+import { BASIS_POINT_SCALE, scaleCents, type Cents } from '../money/cents';
+import { sumBy } from '../sumBy';
 import { SECONDS_PER_HOUR } from '../time/instant';
 import { estimateWithholding, sumDeductions, type Estimate, type TaxContext } from './withholding';
 

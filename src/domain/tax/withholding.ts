@@ -1,6 +1,7 @@
 import type { PreTaxDeduction } from '../entities/preTaxDeduction';
 import type { TaxSettings } from '../entities/taxSettings';
-import { BASIS_POINT_SCALE, scaleCents, sumBy, type Cents } from '../money/cents';
+import { BASIS_POINT_SCALE, scaleCents, type Cents } from '../money/cents';
+import { sumBy } from '../sumBy';
 import { calculateColoradoTax, calculateFederalTax } from './incomeTax';
 import type { TaxTable } from './taxTables';
 

@@ -98,10 +98,8 @@ export function parseBackup(text: string): Result<Backup> {
 
   const parsed = backupSchema.safeParse(json);
   if (!parsed.success) {
-    const detail = parsed.error.issues
-      .slice(0, 1)
-      .map(issue => `${z.core.toDotPath(issue.path)}: ${issue.message}`)
-      .join();
+    const [issue] = parsed.error.issues;
+    const detail = `${z.core.toDotPath(issue?.path ?? [])}: ${issue?.message}`;
     return fail({ code: 'backupInvalid', detail });
   }
   const file = parsed.data;

@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 import { useTheme, type ColorName } from '../../ui';
 import { TICK_COUNT } from './dialTicks';
 
-const MIN_SIZE = 228;
+const MIN_SIZE = 200;
 const TICK_LENGTH = 10;
 const QUARTER_TICK_LENGTH = 16;
 const TICK_WIDTH = 3.6;

@@ -17,11 +17,13 @@ import { Amount, Chip, spacing, Text, type IconComponent } from '../../ui';
 import { Dial, useDialSize } from './Dial';
 import { listTickColors } from './dialTicks';
 
-const MAX_DIAL_SIZE = 330;
-const RESERVED_HEIGHT = 548;
+/** The dial grows only on a window that is tall enough to show the period's totals as well. */
+const MAX_DIAL_SIZES = { regular: 296, tall: 330 };
+const TALL_WINDOW_HEIGHT = 880;
+const RESERVED_HEIGHT = 364;
 const CONTENT_TO_DIAL_RATIO = 0.74;
-/** The rate chip moves below a dial that is smaller than this, or too narrow for its label. */
-const MIN_SIZE_WITH_CHIP = 280;
+/** The rate chip moves below a small dial, and below one that is too narrow for its label. */
+const SMALL_DIAL_SIZE = 270;
 const CHIP_LETTER_WIDTH = 6.4;
 const CHIP_PADDING = 44;
 const MAX_FONT_SCALE = 1.2;
@@ -36,22 +38,24 @@ const SEGMENT_ICONS: Record<SegmentType, IconComponent> = {
 /** The running shift's dial and figures. Screen readers read them on focus, not on each tick. */
 export function LiveDial() {
   const { paycheck, now, isTakeHome } = usePaycheck();
-  const { fontScale } = useWindowDimensions();
-  const size = useDialSize(MAX_DIAL_SIZE, RESERVED_HEIGHT);
+  const { height, fontScale } = useWindowDimensions();
+  const maxSize = height >= TALL_WINDOW_HEIGHT ? MAX_DIAL_SIZES.tall : MAX_DIAL_SIZES.regular;
+  const size = useDialSize(maxSize, RESERVED_HEIGHT);
   const { runningPay } = paycheck;
   if (runningPay === null) {
     return null;
   }
 
   const { shift } = runningPay;
-  const label = isTakeHome ? 'Take-home estimate' : 'This shift';
+  const isSmall = size < SMALL_DIAL_SIZE;
+  const takeHomeLabel = isSmall ? 'Net estimate' : 'Take-home estimate';
+  const label = isTakeHome ? takeHomeLabel : 'This shift';
   const cents = isTakeHome ? runningPay.netCents : runningPay.grossCents;
   const elapsedSeconds = Math.max(0, now - shift.start);
   const chipProps = getChipProps(runningPay, now);
   const chip = <Chip {...chipProps} />;
-  const isChipInside =
-    chipProps.label.length * CHIP_LETTER_WIDTH * fontScale + CHIP_PADDING <=
-      size * CONTENT_TO_DIAL_RATIO && size >= MIN_SIZE_WITH_CHIP;
+  const chipWidth = chipProps.label.length * CHIP_LETTER_WIDTH * fontScale + CHIP_PADDING;
+  const isChipInside = !isSmall && chipWidth <= size * CONTENT_TO_DIAL_RATIO;
 
   return (
     <View style={styles.container}>

@@ -25,12 +25,18 @@ export function PeriodCard() {
         { value: formatMoney(estimate.grossCents), label: 'Projected' },
       ];
 
+  const title = `This pay period · ${formatDateRange(paycheck.period, today)}`;
+  const figuresText = statistics.map(({ value, label }) => `${label}: ${value}`).join('. ');
+
   return (
-    <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Pay' })}>
+    <Touchable
+      aria-label={`${title}. ${figuresText}`}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Pay' })}
+    >
       <Card style={styles.card}>
         <View style={styles.header}>
           <Text variant="label" style={styles.title}>
-            This pay period · {formatDateRange(paycheck.period, today)}
+            {title}
           </Text>
           <Icon icon={ChevronRight} color="mutedText" size={18} />
         </View>

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   start: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs + spacing.xxs,
+    gap: spacing.inline,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,

@@ -9,7 +9,7 @@ import { formatDuration } from '../../domain/time/durationText';
 import { formatTime } from '../../domain/time/timeText';
 import { useServices } from '../../hooks/useServices';
 import type { AppState } from '../../store/appState';
-import { selectPaycheck } from '../../store/selectors/paycheckSelectors';
+import { selectIsTakeHome, selectPaycheck } from '../../store/selectors/paycheckSelectors';
 import { selectPeriodOfShift } from '../../store/selectors/periodSelectors';
 import { Amount, IconBadge, ListCard, Row, spacing, Text } from '../../ui';
 
@@ -18,7 +18,7 @@ export function ShiftSummary({ shift, state }: { shift: Shift; state: AppState }
   const pay = calculateDraftPay(shift, state, now);
   const { estimate } = selectPaycheck(state, selectPeriodOfShift(state, shift), now);
   const netCents = prorateNet(pay.grossCents, estimate);
-  const isTakeHome = state.taxSettings.displayMode === 'net';
+  const isTakeHome = selectIsTakeHome(state);
   const breakText = shift.breakMinutes > 0 ? ` · ${shift.breakMinutes} min break` : '';
 
   return (
@@ -60,7 +60,7 @@ export function ShiftSummary({ shift, state }: { shift: Shift; state: AppState }
 const styles = StyleSheet.create({
   heading: { alignItems: 'center' },
   title: { marginTop: spacing.sm },
-  timeline: { gap: spacing.xs + spacing.xxs },
+  timeline: { gap: spacing.inline },
   times: { flexDirection: 'row', gap: spacing.sm },
   duration: { flex: 1 },
 });

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs + spacing.xxs,
+    gap: spacing.inline,
     minHeight: sizes.touchTarget,
   },
   text: { flexShrink: 1 },

@@ -5,6 +5,7 @@ import { formatDateRange, formatRelativeDate } from '../../domain/time/timeText'
 import { useNow } from '../../hooks/useNow';
 import { useScreenState } from '../../hooks/useScreenState';
 import {
+  selectIsTakeHome,
   selectPaycheck,
   selectPeriodsAwaitingPayday,
   selectToday,
@@ -17,7 +18,7 @@ export function AwaitingPaydayCard() {
   const state = useScreenState();
   const now = useNow();
   const today = selectToday(state, now);
-  const isTakeHome = state.taxSettings.displayMode === 'net';
+  const isTakeHome = selectIsTakeHome(state);
   const paychecks = selectPeriodsAwaitingPayday(state, now).map(period =>
     selectPaycheck(state, period, now),
   );

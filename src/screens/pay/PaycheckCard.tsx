@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  amount: { marginTop: -spacing.md },
+  amount: { marginTop: -spacing.sm },
 });

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   fullHeight: { height: MAX_BAR_HEIGHT + LABEL_HEIGHT },
   bar: {
     gap: spacing.xxs,
-    marginHorizontal: spacing.xs + spacing.xxs,
+    marginHorizontal: spacing.inline,
     borderRadius: spacing.sm,
     overflow: 'hidden',
   },

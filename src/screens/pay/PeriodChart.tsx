@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useScreenState } from '../../hooks/useScreenState';
 import {
+  selectIsTakeHome,
   listPeriodsBefore,
   selectCurrentPeriod,
   selectPaycheck,
@@ -23,7 +24,7 @@ export function PeriodChart() {
   const navigation = useNavigation();
   const state = useScreenState();
   const now = useNow();
-  const isTakeHome = state.taxSettings.displayMode === 'net';
+  const isTakeHome = selectIsTakeHome(state);
   const currentPeriod = selectCurrentPeriod(state, now);
 
   const periods = [
@@ -86,7 +87,7 @@ function Legend() {
 const styles = StyleSheet.create({
   bars: {
     flexDirection: 'row',
-    marginHorizontal: -spacing.xs - spacing.xxs,
+    marginHorizontal: -spacing.inline,
     marginTop: spacing.xs,
   },
   legend: {
@@ -95,5 +96,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.lg,
   },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.inline },
 });

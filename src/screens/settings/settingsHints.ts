@@ -1,5 +1,8 @@
-import { formatReminderLead } from '../../components/ReminderRow';
-import { FILING_STATUS_LABELS, FREQUENCY_LABELS } from '../../components/settingLabels';
+import {
+  FILING_STATUS_LABELS,
+  formatReminderLead,
+  FREQUENCY_LABELS,
+} from '../../components/settingLabels';
 import type { TaxSettings } from '../../domain/entities/taxSettings';
 import { formatDateWithYear } from '../../domain/time/timeText';
 import { getLocalDate } from '../../domain/time/zonedTime';

@@ -15,9 +15,11 @@ import {
 import { EmptyState, SectionHeader } from '../../ui';
 import { ShiftList } from './ShiftList';
 import { SwipeableShiftRow } from './SwipeableShiftRow';
+import { useDeleteWithUndo } from './useDeleteWithUndo';
 
 export function CompletedList({ state }: { state: AppState }) {
   const navigation = useNavigation();
+  const deleteShift = useDeleteWithUndo();
   const today = selectToday(state, useServices().clock.getNow());
   const shiftsByPeriod = selectCompletedShiftsByPeriod(state);
   const sections = useMemo(
@@ -42,7 +44,7 @@ export function CompletedList({ state }: { state: AppState }) {
           />
         );
       }}
-      renderShift={(shift, deleteShift) => {
+      renderShift={shift => {
         const shiftPay = selectCompletedShiftPay(state, shift);
         return (
           shiftPay && <SwipeableShiftRow shiftPay={shiftPay} state={state} onDelete={deleteShift} />

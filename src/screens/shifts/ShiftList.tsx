@@ -1,11 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { LayoutAnimation, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import type { Shift } from '../../domain/entities/shift';
 import { CardSlice, spacing, useTabBarInset } from '../../ui';
-import { useDeleteWithUndo } from './useDeleteWithUndo';
 
 export interface ShiftSection {
   key: string;
@@ -19,8 +17,7 @@ type ListItem<Section> =
 interface ShiftListProps<Section extends ShiftSection> {
   sections: Section[];
   renderHeader: (section: Section) => ReactElement;
-  /** `deleteShift` resolves with whether the shift was deleted. */
-  renderShift: (shift: Shift, deleteShift: () => Promise<boolean>) => ReactNode;
+  renderShift: (shift: Shift) => ReactNode;
   banner?: ReactElement;
   emptyState: ReactElement;
 }
@@ -44,17 +41,7 @@ export function ShiftList<Section extends ShiftSection>(props: ShiftListProps<Se
   const listRef = useRef<FlashListRef<ListItem<Section>>>(null);
   const items = useMemo(() => flattenSections(sections), [sections]);
   const paddingBottom = useTabBarInset();
-  const isMotionReduced = useReducedMotion();
-  const deleteWithUndo = useDeleteWithUndo();
   useScrollToTop(listRef);
-
-  function deleteShift(shiftId: string): Promise<boolean> {
-    if (!isMotionReduced) {
-      listRef.current?.prepareForLayoutAnimationRender();
-      LayoutAnimation.configureNext(LayoutAnimation.Presets.easeInEaseOut);
-    }
-    return deleteWithUndo(shiftId);
-  }
 
   return (
     <FlashList
@@ -67,7 +54,7 @@ export function ShiftList<Section extends ShiftSection>(props: ShiftListProps<Se
           <View style={styles.header}>{renderHeader(item.section)}</View>
         ) : (
           <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
-            {renderShift(item.shift, () => deleteShift(item.shift.id))}
+            {renderShift(item.shift)}
           </CardSlice>
         )
       }

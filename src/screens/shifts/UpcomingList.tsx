@@ -18,6 +18,7 @@ import { EmptyState, SectionHeader } from '../../ui';
 import { PassedShiftQuestion } from './PassedShiftQuestion';
 import { ShiftList } from './ShiftList';
 import { SwipeableShiftRow } from './SwipeableShiftRow';
+import { useDeleteWithUndo } from './useDeleteWithUndo';
 
 interface UpcomingSection {
   key: string;
@@ -51,6 +52,7 @@ function describeExpectedPay(shifts: Shift[], state: AppState, now: Instant): st
 
 export function UpcomingList({ state, banner }: { state: AppState; banner?: ReactElement }) {
   const navigation = useNavigation();
+  const deleteShift = useDeleteWithUndo();
   const now = useNow();
   return (
     <ShiftList
@@ -62,7 +64,7 @@ export function UpcomingList({ state, banner }: { state: AppState; banner?: Reac
           trailingText={describeExpectedPay(shifts, state, now)}
         />
       )}
-      renderShift={(shift, deleteShift) => (
+      renderShift={shift => (
         <>
           <SwipeableShiftRow
             shiftPay={calculateDraftPay(shift, state, now)}

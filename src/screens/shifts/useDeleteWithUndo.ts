@@ -8,7 +8,7 @@ import { LONG_VISIBILITY_MS, showToast } from '../../ui';
  * Returns a function that deletes a shift and offers Undo. A shift deleted while the toast is
  * visible joins it, so one Undo restores them all.
  */
-export function useDeleteWithUndo(): (shiftId: string) => Promise<boolean> {
+export function useDeleteWithUndo(): (shiftId: string) => Promise<void> {
   const { deleteShift, restoreShift } = useActions();
   const reportError = useReportError();
   const undoable = useRef({ shifts: [] as Shift[], expiresAtMs: 0 });
@@ -31,6 +31,5 @@ export function useDeleteWithUndo(): (shiftId: string) => Promise<boolean> {
         action: { label: 'Undo', onPress: () => restoreShifts(shifts) },
       });
     }
-    return result.ok;
   };
 }

@@ -74,14 +74,14 @@ export async function handleCommand(
     return succeed(REPLAYED_COMMAND_REPLY);
   }
 
-  const receipt = { hasUsedShortcut, lastAppliedCommandId: command.commandId };
+  const deviceStateChanges = { hasUsedShortcut, lastAppliedCommandId: command.commandId };
   if (needsConfirmation(state, command, now)) {
     const expectedShiftId = command.expectedShiftId ?? selectRunningShift(state)?.id;
     const staleCommands = [...deviceState.staleCommands, { ...command, expectedShiftId }];
-    await updateDeviceState(context, { ...receipt, staleCommands });
+    await updateDeviceState(context, { ...deviceStateChanges, staleCommands });
     return succeed(STALE_COMMAND_REPLY);
   }
-  const result = await applyShiftCommand(withDeviceState(context, receipt), command);
+  const result = await applyShiftCommand(withDeviceState(context, deviceStateChanges), command);
   return result.ok ? succeed(buildSuccessReply(context.getState(), result.value, now)) : result;
 }
 

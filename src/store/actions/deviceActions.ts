@@ -27,7 +27,7 @@ export function createDeviceActions(
 
     /** For each return to the foreground: the zone, unreadable data and the permission. */
     async refreshDeviceState(): Promise<void> {
-      // The action runner rereads the first two before any action, so an empty one suffices.
+      // The action runner rereads the zone and unreadable data, even for an empty action.
       await runAction(async () => succeed(null));
       await refreshNotificationStatus();
     },

@@ -1,6 +1,5 @@
 import { lruMemoize, weakMapMemoize } from 'reselect';
 import type { PayRules } from '../../domain/entities/payRules';
-import { sumBy } from '../../domain/money/cents';
 import { calculatePaycheck, type Paycheck, type PaycheckContext } from '../../domain/pay/paycheck';
 import {
   countPeriodDays,
@@ -14,6 +13,7 @@ import { getOvertimeContext } from '../../domain/pay/periodPay';
 import { createRunningContext, type RunningContext } from '../../domain/pay/runningPay';
 import type { ShiftPay } from '../../domain/pay/shiftPay';
 import { listShiftsStartingIn } from '../../domain/shifts/shiftsByMonth';
+import { sumBy } from '../../domain/sumBy';
 import { findTaxTable } from '../../domain/tax/taxTables';
 import { getFicaWages, type TaxContext } from '../../domain/tax/withholding';
 import { addDays, type CalendarDate } from '../../domain/time/calendarDate';
@@ -153,4 +153,8 @@ export function selectPreviousPeriods(state: AppState, now: Instant): PayPeriod[
   return selectCompletedShiftsByPeriod(state)
     .map(({ period }) => period)
     .filter(period => period.startDate < startDate);
+}
+
+export function selectIsTakeHome({ taxSettings }: AppState): boolean {
+  return taxSettings.displayMode === 'net';
 }

@@ -9,25 +9,19 @@ interface AmountProps extends Pick<TextProps, 'aria-label' | 'testID'> {
   /** The part shown small, with its separator: ".00". */
   fraction: string;
   align?: 'left' | 'center';
-  fontSize?: number;
 }
 
-const FRACTION_SCALE = 30 / 52;
+const FONT_SIZE = 52;
+const FRACTION_SCALE = 30 / FONT_SIZE;
 const LINE_HEIGHT_SCALE = 1.18;
 const MAX_FONT_SCALE = 1.3;
 
 /** A screen's dominant figure. It fills its parent's width and shrinks to stay on one line. */
-export function Amount({
-  whole,
-  fraction,
-  align = 'center',
-  fontSize = 52,
-  ...props
-}: AmountProps) {
+export function Amount({ whole, fraction, align = 'center', ...props }: AmountProps) {
   const [availableWidth, setAvailableWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
 
-  const preferredSize = fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const preferredSize = FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
   const widthEm = getFigureWidthEm(whole) + getFigureWidthEm(fraction) * FRACTION_SCALE;
   const size =
     availableWidth > 0 ? Math.min(preferredSize, availableWidth / widthEm) : preferredSize;

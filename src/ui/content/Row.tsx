@@ -28,7 +28,7 @@ export interface RowProps extends AccessibilityProps {
 }
 
 /** The trailing content moves to its own line when the title would get less than this width. */
-const MIN_TITLE_WIDTH = 84;
+const MIN_TITLE_WIDTH = 96;
 
 export function Row({
   title,

@@ -14,21 +14,23 @@ export interface Statistic {
 }
 
 const MIN_FONT_SIZE = 15;
+const CHEVRON_SIZE = 14;
 /** The average advance width of a label's letters, in em. */
 const LETTER_WIDTH_EM = 0.48;
 
+function getCellWidth({ value, label, onPress }: Statistic, fontSize: number): number {
+  const labelWidth = label.length * LETTER_WIDTH_EM * typography.hint.fontSize;
+  return Math.max(getFigureWidthEm(value) * fontSize, labelWidth + (onPress ? CHEVRON_SIZE : 0));
+}
+
 /** The largest size, down to `MIN_FONT_SIZE`, at which the figures share a line of `width`. */
 function findFontSize(statistics: Statistic[], width: number, fontScale: number): number {
-  const getRowWidth = (fontSize: number) =>
-    statistics.reduce((sum, { value, label }) => {
-      const labelWidth = label.length * LETTER_WIDTH_EM * typography.hint.fontSize;
-      return (
-        sum + Math.max(getFigureWidthEm(value) * fontSize, labelWidth) * fontScale + spacing.sm
-      );
-    }, -spacing.sm);
+  const availableWidth = (width - spacing.sm * (statistics.length - 1)) / fontScale;
+  const getTotalWidth = (fontSize: number) =>
+    statistics.reduce((sum, statistic) => sum + getCellWidth(statistic, fontSize), 0);
 
   let { fontSize } = typography.statistic;
-  while (fontSize > MIN_FONT_SIZE && getRowWidth(fontSize) > width) {
+  while (fontSize > MIN_FONT_SIZE && getTotalWidth(fontSize) > availableWidth) {
     fontSize -= 1;
   }
   return fontSize;
@@ -82,7 +84,7 @@ function StatisticCell({
         <Text variant="hint" style={styles.labelText}>
           {label}
         </Text>
-        {onPress && <Icon icon={ChevronRight} color="mutedText" size={14} />}
+        {onPress && <Icon icon={ChevronRight} color="mutedText" size={CHEVRON_SIZE} />}
       </View>
     </>
   );

@@ -20,7 +20,7 @@ export function LinkButton({ label, onPress, color = 'primary' }: Action & { col
   );
 }
 
-const VERTICAL_OVERHANG = 13;
+const VERTICAL_HIT_SLOP = 13;
 
 const styles = StyleSheet.create({
   button: {
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     marginHorizontal: -spacing.sm,
-    paddingVertical: VERTICAL_OVERHANG,
-    marginVertical: -VERTICAL_OVERHANG,
+    paddingVertical: VERTICAL_HIT_SLOP,
+    marginVertical: -VERTICAL_HIT_SLOP,
   },
 });

@@ -38,14 +38,24 @@ export function PillInput({
       <View
         style={[pillStyles.pill, isFocused && pillStyles.focused, isInvalid && pillStyles.invalid]}
       >
-        {prefix && !isPlaceholderVisible ? <Text variant="bodyStrong">{prefix}</Text> : null}
+        {prefix && !isPlaceholderVisible ? (
+          <Text aria-hidden variant="bodyStrong">
+            {prefix}
+          </Text>
+        ) : null}
         <View style={pillStyles.shrinkable}>
           {/* An input has no intrinsic width, so an invisible copy of its text sets it. */}
-          <Text aria-hidden variant="bodyStrong" numberOfLines={1} style={styles.sizingText}>
+          <Text
+            aria-hidden
+            variant="bodyStrong"
+            numberOfLines={1}
+            style={[styles.sizingText, isFocused && styles.roomForNextDigit]}
+          >
             {(props.value || props.placeholder || '0').replace(/ /g, NO_BREAK_SPACE)}
           </Text>
           <TextInput
             ref={inputRef}
+            accessibilityHint={prefix ?? suffix}
             returnKeyType="done"
             selectTextOnFocus
             onFocus={event => {
@@ -61,7 +71,7 @@ export function PillInput({
           />
         </View>
         {suffix && !isPlaceholderVisible ? (
-          <Text variant="bodyStrong" style={styles.suffix}>
+          <Text aria-hidden variant="bodyStrong" style={styles.suffix}>
             {suffix}
           </Text>
         ) : null}
@@ -75,6 +85,8 @@ const CURSOR_WIDTH = 2;
 
 const styles = StyleSheet.create({
   sizingText: { opacity: 0, paddingRight: CURSOR_WIDTH },
+  // The sizing text follows each keystroke one render later.
+  roomForNextDigit: { paddingRight: spacing.md },
   input: { position: 'absolute', width: '100%', height: '100%', fontFamily: fonts.semiBold },
   suffix: { marginLeft: spacing.xxs },
 });

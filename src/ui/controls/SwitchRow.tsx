@@ -28,12 +28,12 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
 
 const THUMB_SIZE = 24;
 const THUMB_MARGIN = 3;
-const THUMB_TRAVEL = 20;
+const THUMB_TRANSLATE_X = 20;
 
 function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const styles = useStyles();
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, motion.spring) }],
+    transform: [{ translateX: withSpring(isOn ? THUMB_TRANSLATE_X : 0, motion.spring) }],
   }));
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
@@ -44,7 +44,7 @@ function SwitchIndicator({ isOn }: { isOn: boolean }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * THUMB_MARGIN,
+    width: THUMB_SIZE + THUMB_TRANSLATE_X + 2 * THUMB_MARGIN,
     padding: THUMB_MARGIN,
     borderRadius: radii.pill,
     backgroundColor: colors.chartGray,

@@ -8,22 +8,16 @@ interface ValuePillProps {
   label: string;
   value: string;
   onPress: () => void;
-  isPlaceholder?: boolean;
   isInvalid?: boolean;
-  disabled?: boolean;
 }
 
 /** A field's current value, which opens a picker or a sheet. */
-export function ValuePill({ label, value, isPlaceholder, isInvalid, ...props }: ValuePillProps) {
+export function ValuePill({ label, value, isInvalid, ...props }: ValuePillProps) {
   const styles = usePillStyles();
   return (
     <Touchable aria-label={`${label}, ${value}`} style={styles.target} {...props}>
       <View style={[styles.pill, isInvalid && styles.invalid]}>
-        <Text
-          variant="bodyStrong"
-          color={isPlaceholder ? 'mutedText' : 'text'}
-          style={styles.shrinkable}
-        >
+        <Text variant="bodyStrong" style={styles.shrinkable}>
           {value}
         </Text>
       </View>

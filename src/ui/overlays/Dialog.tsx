@@ -7,6 +7,7 @@ import { createThemedStyles } from '../theme/theme';
 import { radii, shadows, spacing } from '../theme/tokens';
 import { Backdrop, useFadeStyle } from './Backdrop';
 import { Overlay } from './Overlay';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 export interface DialogOptions<Choice> {
   title: string;
@@ -41,12 +42,13 @@ function DialogPanel<Choice>({
 }: DialogProps<Choice>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const labelsRef = useScreenReaderFocus();
   const fadeStyle = useFadeStyle(isOpen);
   return (
     <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <Animated.View role="alertdialog" aria-label={title} style={[styles.panel, fadeStyle]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={styles.labels}>
+          <View ref={labelsRef} accessible style={styles.labels}>
             <Text variant="statistic" role="heading" align="center">
               {title}
             </Text>

@@ -13,6 +13,7 @@ import { Backdrop } from './Backdrop';
 import { IsInSheetContext } from './IsInSheetContext';
 import { Overlay } from './Overlay';
 import { useRetainedValue } from './useRetainedValue';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -21,7 +22,7 @@ export interface SheetProps {
   /** The sheet's heading and its name for screen readers. */
   title: string;
   isTitleHidden?: boolean;
-  /** Set to false while `onClose` may keep the sheet open, for example to ask about edits. */
+  /** Set to false while `onClose` may keep the sheet open, or when the content has its own drag. */
   canSwipeToClose?: boolean;
   children: ReactNode;
 }
@@ -62,6 +63,7 @@ function SheetPanel({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const contentRef = useScreenReaderFocus();
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
@@ -80,6 +82,7 @@ function SheetPanel({
       animationConfigs={ANIMATION}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      enableContentPanningGesture={canSwipeToClose}
       enablePanDownToClose={canSwipeToClose}
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.sm}
@@ -87,6 +90,7 @@ function SheetPanel({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          ref={contentRef}
           role="dialog"
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}

@@ -26,7 +26,16 @@ export const typography = {
   },
 } satisfies Record<string, TextStyle>;
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  inline: 6,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const radii = { hero: 28, card: 20, control: 16, small: 12, pill: 999 } as const;
 

@@ -10,6 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useScreenState } from '../../../hooks/useScreenState';
 import type { RootScreenProps } from '../../../navigation/routes';
 import {
+  selectIsTakeHome,
   selectPaycheck,
   selectPreviousPeriods,
   selectToday,
@@ -21,7 +22,7 @@ export function PeriodsScreen({ navigation }: RootScreenProps<'Periods'>) {
   const now = useNow();
   const paddingBottom = useBottomMargin() + spacing.md;
   const periods = selectPreviousPeriods(state, now);
-  const isTakeHome = state.taxSettings.displayMode === 'net';
+  const isTakeHome = selectIsTakeHome(state);
 
   return (
     <DetailScreen

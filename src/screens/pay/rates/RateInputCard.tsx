@@ -39,6 +39,7 @@ export function RateInputCard({ inputProps, error, autoFocus, onSubmit }: RateIn
           label="Hourly rate"
           placeholder="0.00"
           inputMode="decimal"
+          returnKeyType="done"
           mask={getNumberMask}
           autoFocus={autoFocus}
           selectTextOnFocus

@@ -5,10 +5,11 @@ import { useReportError } from '../../../hooks/useReportError';
 import { useScreenState } from '../../../hooks/useScreenState';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { Button, DetailScreen } from '../../../ui';
-import { GrossImpactBanner, useGrossImpact } from './GrossImpactBanner';
+import { GrossImpactBanner } from './GrossImpactBanner';
 import { NightSection } from './NightSection';
 import { OvertimeSection } from './OvertimeSection';
 import { ScheduleSection } from './ScheduleSection';
+import { useGrossImpact } from './useGrossImpact';
 
 export function PayRulesScreen({ navigation }: RootScreenProps<'PayRules'>) {
   const state = useScreenState();

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   labels: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
-  chipLine: { gap: spacing.xs + spacing.xxs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.inline },
+  chipLine: { gap: spacing.inline },
 });

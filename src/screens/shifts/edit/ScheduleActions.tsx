@@ -19,6 +19,13 @@ export function ScheduleActions({ shift, onFinish }: ScheduleActionsProps) {
   const startScheduledShift = useStartScheduledShift();
   const markShift = useMarkShift();
 
+  async function skipShift() {
+    const result = await markShift(shift.id, 'skipped');
+    if (result.ok) {
+      onFinish(result);
+    }
+  }
+
   if (shift.state === 'skipped') {
     return (
       <Button
@@ -31,12 +38,7 @@ export function ScheduleActions({ shift, onFinish }: ScheduleActionsProps) {
   }
   return (
     <ButtonRow>
-      <Button
-        variant="tinted"
-        icon={SkipForward}
-        label="Skip"
-        onPress={async () => onFinish(await markShift(shift.id, 'skipped'))}
-      />
+      <Button variant="tinted" icon={SkipForward} label="Skip" onPress={skipShift} />
       <Button icon={Play} label="Start now" onPress={() => startScheduledShift(shift.id)} />
     </ButtonRow>
   );

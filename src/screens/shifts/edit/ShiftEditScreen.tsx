@@ -29,11 +29,11 @@ function resolveRoute(
 
 export function ShiftEditScreen({ route }: RootScreenProps<'ShiftEdit'>) {
   const { store, services } = useAppDependencies();
-  const [subject] = useState(() =>
+  const [editorProps] = useState(() =>
     resolveRoute(route.params, store.getState(), services.clock.getNow()),
   );
-  return subject ? (
-    <ShiftEditor {...subject} />
+  return editorProps ? (
+    <ShiftEditor {...editorProps} />
   ) : (
     <DetailScreen title="Edit shift">
       <EmptyState icon={CalendarX} title="This shift was deleted" />

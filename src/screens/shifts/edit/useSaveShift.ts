@@ -13,7 +13,8 @@ export function useSaveShift(shift: Shift, mode: EditMode) {
   const showDialog = useDialog();
 
   function writeChanges(changes: ShiftChanges, allowsFutureEnd = false): Promise<Result<Shift>> {
-    const { start, end } = { start: shift.start, end: shift.end ?? shift.start, ...changes };
+    const start = changes.start ?? shift.start;
+    const end = changes.end ?? shift.end ?? start;
     switch (mode) {
       case 'update':
         return updateShift(shift.id, changes, { allowsFutureEnd });
