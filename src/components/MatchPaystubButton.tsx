@@ -3,7 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { CalendarDate } from '../domain/time/calendarDate';
 import { Button } from '../ui';
 
-/** Opens the period that contains `date` or, without one, the latest closed period. */
+/** Opens the period that contains `date` or, without one, the latest paid period. */
 export function MatchPaystubButton({ date }: { date?: CalendarDate }) {
   const navigation = useNavigation();
   return (

@@ -16,7 +16,7 @@ export const ERROR_TEXTS: Record<PlainErrorCode, string> = {
   shiftTooLong: 'A shift can last 24 hours at most.',
   breakTooLong: 'The break can’t be longer than the shift.',
   startsInFuture: 'A running shift can’t start in the future.',
-  endsInFuture: 'This shift hasn’t ended yet.',
+  endsInFuture: 'That time is still in the future.',
   shiftChanged: 'This shift was changed or deleted in the meantime.',
   duplicateRateDate:
     'Another rate already starts on this date. Edit that one, or pick another day.',

@@ -1,6 +1,6 @@
 import type { ScheduledNotification } from '../domain/schedule/reminders';
 
-/** Android reports `denied` before the first request; the store tells the two apart. */
+/** Android cannot tell a denial from "never asked", and reports both as `undetermined`. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface NotificationStatus {

@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { nanoid } from 'nanoid/non-secure';
-import { RECOVERY_KEY_PREFIX, type EntityName } from '../domain/entities/appData';
+import { RECOVERY_KEY_PREFIX, type AppData, type EntityName } from '../domain/entities/appData';
 import type { ShiftsByMonth } from '../domain/shifts/shiftsByMonth';
 import type { LoadedData, LoadResult } from './repository';
 import {
@@ -10,10 +10,10 @@ import {
   ENTITY_DECODERS,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
+  NOTICE_KEY_PREFIX,
   SHIFTS_KEY_PREFIX,
   SINGLE_KEY_ENTITY_NAMES,
   type Decoded,
-  type SingleKeyEntityName,
 } from './storedFormat';
 
 const ENTITY_NAMES: EntityName[] = [...SINGLE_KEY_ENTITY_NAMES, 'shiftsByMonth'];
@@ -23,14 +23,15 @@ export async function listKeys(storage: AsyncStorage, prefix: string): Promise<s
 }
 
 /**
- * Reads and decodes `keys`. One transaction copies each corrupt text to a recovery key and puts its
- * valid part in its place, so a corruption is reported once.
+ * Reads and decodes `keys`. One transaction copies each corrupt text to a recovery key, puts its
+ * valid part in its place, and writes the notice key of `entityName`.
  */
 async function readKeys<Value>(
   storage: AsyncStorage,
   keys: string[],
   decode: (text: string, key: string) => Decoded<Value>,
-): Promise<{ valuesByKey: Map<string, Value>; isCorrupt: boolean }> {
+  entityName?: EntityName,
+): Promise<Map<string, Value>> {
   const valuesByKey = new Map<string, Value>();
   const repairs: Record<string, string> = {};
   for (const [key, text] of Object.entries(await storage.getMany(keys))) {
@@ -46,69 +47,59 @@ async function readKeys<Value>(
       repairs[key] = value === undefined ? DELETED_VALUE : JSON.stringify(value);
     }
   }
-  const isCorrupt = Object.keys(repairs).length > 0;
-  if (isCorrupt) {
-    await storage.setMany(repairs);
+  if (Object.keys(repairs).length > 0) {
+    await storage.setMany({
+      ...repairs,
+      ...(entityName && { [NOTICE_KEY_PREFIX + entityName]: 'true' }),
+    });
   }
-  return { valuesByKey, isCorrupt };
+  return valuesByKey;
 }
 
-async function readSingleKeyEntity(storage: AsyncStorage, name: SingleKeyEntityName) {
-  const { valuesByKey, isCorrupt } = await readKeys<unknown>(
-    storage,
-    [name],
-    ENTITY_DECODERS[name],
-  );
-  return { data: Object.fromEntries(valuesByKey), isCorrupt };
-}
-
-async function readShifts(storage: AsyncStorage) {
+async function readShifts(storage: AsyncStorage): Promise<ShiftsByMonth> {
   const toMonthKey = (key: string) => key.slice(SHIFTS_KEY_PREFIX.length);
-  const { valuesByKey, isCorrupt } = await readKeys(
+  const monthsByKey = await readKeys(
     storage,
     await listKeys(storage, SHIFTS_KEY_PREFIX),
     (text, key) => decodeMonth(text, toMonthKey(key)),
+    'shiftsByMonth',
   );
-  const shiftsByMonth: ShiftsByMonth = {};
-  valuesByKey.forEach((month, key) => {
-    shiftsByMonth[toMonthKey(key)] = month;
-  });
-  return { data: { shiftsByMonth }, isCorrupt };
+  return Object.fromEntries(Array.from(monthsByKey, ([key, month]) => [toMonthKey(key), month]));
+}
+
+/** The entity under its own name, or nothing if it was never stored. */
+async function readEntity(storage: AsyncStorage, name: EntityName): Promise<Partial<AppData>> {
+  return name === 'shiftsByMonth'
+    ? { shiftsByMonth: await readShifts(storage) }
+    : Object.fromEntries(await readKeys<unknown>(storage, [name], ENTITY_DECODERS[name], name));
+}
+
+async function readAllEntities(storage: AsyncStorage): Promise<LoadedData> {
+  const data: Partial<AppData> = {};
+  const unreadableEntities: EntityName[] = [];
+  await Promise.all(
+    ENTITY_NAMES.map(name =>
+      readEntity(storage, name).then(
+        entity => Object.assign(data, entity),
+        // A corrupt entity whose recovery copy failed is protected in the same way.
+        () => unreadableEntities.push(name),
+      ),
+    ),
+  );
+  const noticeKeys = await listKeys(storage, NOTICE_KEY_PREFIX);
+  const corruptEntities = ENTITY_NAMES.filter(name =>
+    noticeKeys.includes(NOTICE_KEY_PREFIX + name),
+  );
+  return { status: 'loaded', data, corruptEntities, unreadableEntities };
 }
 
 export async function loadStoredData(storage: AsyncStorage): Promise<LoadResult> {
-  const result: LoadedData = {
-    status: 'loaded',
-    data: {},
-    corruptEntities: [],
-    unreadableEntities: [],
-  };
-
   try {
-    const { valuesByKey } = await readKeys(storage, [FORMAT_VERSION_KEY], decodeFormatVersion);
-    if ((valuesByKey.get(FORMAT_VERSION_KEY) ?? FORMAT_VERSION) > FORMAT_VERSION) {
-      return { status: 'newerVersion' };
-    }
+    const versions = await readKeys(storage, [FORMAT_VERSION_KEY], decodeFormatVersion);
+    const isNewer = (versions.get(FORMAT_VERSION_KEY) ?? FORMAT_VERSION) > FORMAT_VERSION;
+    return isNewer ? { status: 'newerVersion' } : await readAllEntities(storage);
   } catch {
-    // Without the version, no other key can be interpreted or safely repaired.
-    return { ...result, unreadableEntities: ENTITY_NAMES };
+    // Without the version or the list of keys, no entity can be interpreted or safely repaired.
+    return { status: 'loaded', data: {}, corruptEntities: [], unreadableEntities: ENTITY_NAMES };
   }
-
-  await Promise.all(
-    ENTITY_NAMES.map(async name => {
-      try {
-        const { data, isCorrupt } = await (name === 'shiftsByMonth'
-          ? readShifts(storage)
-          : readSingleKeyEntity(storage, name));
-        Object.assign(result.data, data);
-        if (isCorrupt) {
-          result.corruptEntities.push(name);
-        }
-      } catch {
-        // A corrupt entity whose recovery copy failed is protected in the same way.
-        result.unreadableEntities.push(name);
-      }
-    }),
-  );
-  return result;
 }

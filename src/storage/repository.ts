@@ -21,5 +21,7 @@ export interface Repository {
   /** Replaces every entity atomically, and adds `recoveredValues` to those already kept. */
   replaceAll(data: AppData, recoveredValues: RecoveredValues): Promise<void>;
   readRecoveredValues(): Promise<RecoveredValues>;
+  /** Stops `load` from listing the `corruptEntities` found so far. */
+  acknowledgeCorruption(): Promise<void>;
   eraseAll(): Promise<void>;
 }

@@ -13,12 +13,14 @@ import { getMonthKey, type MonthKey } from '../domain/shifts/shiftsByMonth';
 export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SHIFTS_KEY_PREFIX = 'shifts:';
+/** With an entity's name, marks a repaired corruption that the user has not been told about. */
+export const NOTICE_KEY_PREFIX = 'notice:';
 
 /** An empty value stands for a deleted one, because a `setMany` transaction cannot delete. */
 export const DELETED_VALUE = '';
 
 /** An entity that is stored whole, under its own name. */
-export type SingleKeyEntityName = Exclude<EntityName, 'shiftsByMonth'>;
+type SingleKeyEntityName = Exclude<EntityName, 'shiftsByMonth'>;
 
 export interface Decoded<Value> {
   /** The valid part of the stored text; undefined when none of it is usable. */

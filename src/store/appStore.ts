@@ -6,7 +6,7 @@ import { handleCommand, resolveStaleCommand } from './actions/commandActions';
 import { eraseAllData, restoreBackup } from './actions/dataActions';
 import { createDeviceActions } from './actions/deviceActions';
 import { createFileActions } from './actions/fileActions';
-import { deletePayRate, savePayRate } from './actions/payRateActions';
+import { deletePayRate, savePayRates } from './actions/payRateActions';
 import {
   discardShift,
   endBreak,
@@ -54,7 +54,7 @@ export function createAppStore(dependencies: StoreDependencies) {
     updateShift: bindAction(updateShift),
     deleteShift: bindAction(deleteShift),
     restoreShift: bindAction(restoreShift),
-    savePayRate: bindAction(savePayRate),
+    savePayRates: bindAction(savePayRates),
     deletePayRate: bindAction(deletePayRate),
     saveTemplate: bindAction(saveTemplate),
     deleteTemplate: bindAction(deleteTemplate),

@@ -32,5 +32,5 @@ export { Sheet } from './overlays/Sheet';
 export { LONG_VISIBILITY_MS, showToast } from './overlays/toast';
 export type { ColorName } from './theme/colors';
 export { createThemedStyles, useTheme } from './theme/theme';
-export { fonts, motion, radii, shadows, sizes, spacing } from './theme/tokens';
+export { DOUBLE_TAP_MS, fonts, motion, radii, shadows, sizes, spacing } from './theme/tokens';
 export { UiProvider } from './UiProvider';

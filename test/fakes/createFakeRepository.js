@@ -36,6 +36,8 @@ export function createFakeRepository(initialData = {}) {
       storedRecoveredValues = { ...storedRecoveredValues, ...recoveredValues };
     },
     readRecoveredValues: async () => ({ ...storedRecoveredValues }),
+    // Objects in memory cannot be corrupt.
+    async acknowledgeCorruption() {},
     async eraseAll() {
       checkWritable();
       storedData = {};

@@ -90,6 +90,11 @@ describe('a refused file changes nothing', () => {
       withShifts({ ...firstShift, note: 7 }),
       { detail: expect.stringMatching(/^shifts\[0]\.note/) },
     ],
+    [
+      'long break',
+      withShifts({ ...firstShift, breakMinutes: 600 }),
+      { detail: 'shifts: a break does not fit its shift' },
+    ],
     ['duplicate', withShifts(firstShift, firstShift), { detail: 'shifts: duplicate id' }],
     [
       'overlap',

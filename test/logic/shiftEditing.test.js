@@ -2,6 +2,7 @@ import { listAllShifts } from '../../src/domain/shifts/shiftsByMonth';
 import { selectCurrentPaycheck } from '../../src/store/selectors/paycheckSelectors';
 import { selectCompletedShiftPay } from '../../src/store/selectors/periodSelectors';
 import {
+  DAY,
   buildPayRate,
   buildTestShift,
   HOUR,
@@ -83,7 +84,9 @@ test('a shift moved to another month is stored once', async () => {
 describe('pay rates', () => {
   test('a date has one rate', async () => {
     const app = await startTestStore();
-    const result = await app.actions.savePayRate({ hourlyRate: 2100, effectiveFrom: '2020-01-01' });
+    const result = await app.actions.savePayRates([
+      { hourlyRate: 2100, effectiveFrom: '2020-01-01' },
+    ]);
     expect(result.error.code).toBe('duplicateRateDate');
   });
 
@@ -143,6 +146,24 @@ describe('recorded breaks', () => {
     const { id } = await finishAtTwo(app);
     const { value: shift } = await app.actions.updateShift(id, { breakMinutes: 60 });
     expect(selectCompletedShiftPay(app.getState(), shift).nightSeconds).toBe(3 * HOUR);
+  });
+
+  test('they move with the shift to another date', async () => {
+    const app = await startBreakBeforeNight();
+    const { id, start, end, breaks } = await finishAtTwo(app);
+    const { value: shift } = await app.actions.updateShift(id, {
+      start: start - DAY,
+      end: end - DAY,
+    });
+    expect(shift.breaks).toEqual([{ start: breaks[0].start - DAY, end: breaks[0].end - DAY }]);
+  });
+
+  test('one of a few seconds does not replace the planned break', async () => {
+    const app = await startTestStore({ now: '2027-01-14 20:00', data: { shifts: [plannedShift] } });
+    await app.actions.startShift();
+    await app.actions.startBreak();
+    app.clock.advance(2);
+    expect(await finishAtTwo(app)).toMatchObject({ breakMinutes: 45, breaks: [] });
   });
 
   test('a later start cuts a break and its total', async () => {

@@ -85,9 +85,13 @@ describe('corrupt data', () => {
     expect(Object.values(recoveredValues)).toContain('[{"id":');
   });
 
-  test('it is reported once', async () => {
-    const { app } = await launchWithChangedEntries({ templates: '[{"id":' });
+  test('it is reported on each launch until the user has seen the notice', async () => {
+    const { app: windowlessApp } = await launchWithChangedEntries({ templates: '[{"id":' });
+    const app = await launchStore(windowlessApp);
     expect(app.getState().storageNotice.corruptEntities).toEqual(['templates']);
+
+    await app.actions.clearStorageNotice();
+
     expect((await launchStore(app)).getState().storageNotice).toBeNull();
   });
 
@@ -117,7 +121,7 @@ describe('a failed read', () => {
       {},
       { unreadableKeyPrefix: 'payRates' },
     );
-    expect((await app.actions.savePayRate(newRate)).error.code).toBe('readFailed');
+    expect((await app.actions.savePayRates([newRate])).error.code).toBe('readFailed');
     expect(await storage.readEntries()).toEqual(storedEntries);
   });
 
@@ -127,7 +131,7 @@ describe('a failed read', () => {
       { unreadableKeyPrefix: 'payRates' },
     );
     storage.faults.unreadableKeyPrefix = null;
-    await app.actions.savePayRate(newRate);
+    await app.actions.savePayRates([newRate]);
     expect(app.getState().payRates.map(rate => rate.hourlyRate)).toEqual([1850, 2000, 3000]);
   });
 
@@ -136,7 +140,7 @@ describe('a failed read', () => {
       {},
       { unreadableKeyPrefix: 'payRules' },
     );
-    await app.actions.savePayRate(newRate);
+    await app.actions.savePayRates([newRate]);
     expect((await storage.readEntries()).payRules).toBe(storedEntries.payRules);
   });
 });

@@ -100,8 +100,8 @@ const shiftSteps = [
 ];
 
 const settingsSteps = [
-  defineAction('savePayRate', 2, [fc.integer({ min: 1, max: 9 })], (_model, day) => [
-    { hourlyRate: 1801 + day, effectiveFrom: `2026-11-0${day}` },
+  defineAction('savePayRates', 2, [fc.integer({ min: 1, max: 9 })], (_model, day) => [
+    [{ hourlyRate: 1801 + day, effectiveFrom: `2026-11-0${day}` }],
   ]),
   defineAction('deletePayRate', 1, [index], (model, rateIndex) => [
     pickRecordId(model, 'payRates', rateIndex),

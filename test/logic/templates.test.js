@@ -88,3 +88,17 @@ test.each([
   await app.actions.deleteTemplate(template.id, policy);
   expect(listScheduled(app)).toHaveLength(expectedCount);
 });
+
+test('updating leaves a shift that the user moved', async () => {
+  const app = await startWithGeneratedShifts();
+  const { id, start, end } = listScheduled(app)[0];
+  await app.actions.updateShift(id, { start: start + DAY, end: end + DAY });
+  await app.actions.saveTemplate({ ...template, startTime: '08:00' }, 'update');
+  expect(listScheduled(app)[0]).toMatchObject({ id, start: start + DAY });
+});
+
+test('updating moves no shift into the past', async () => {
+  const app = await startWithGeneratedShifts('2027-01-15 06:30');
+  await app.actions.saveTemplate({ ...template, startTime: '06:00' }, 'update');
+  expect(listScheduled(app)[0].start).toBe(parseLocalTime('2027-01-15 07:00'));
+});

@@ -164,8 +164,7 @@ test('acceptance 11: undo restores a deleted shift and the totals', async () => 
 });
 
 test('acceptance 12: with notifications denied, a shift saves and a banner explains', async () => {
-  const data = buildAppData({ deviceState: { hasRequestedNotificationPermission: true } });
-  const app = await renderApp({ data, notifications: { permission: 'denied' } });
+  const app = await renderApp({ data: buildAppData(), notifications: { permission: 'denied' } });
 
   await openPath('Shifts', 'Add shift', 'Schedule shift');
   await pressRow('Save');

@@ -134,6 +134,19 @@ describe('faults', () => {
     expect(screen.getByLabelText('$160.00, Gross so far')).toBeOnTheScreen();
   });
 
+  test('Pay Rules shows no defaults in place of rules that could not be read', async () => {
+    const repository = createFakeRepository(buildAppData({ payRules: { otWeeklyHours: 36 } }));
+    repository.setUnreadableEntities(['payRules']);
+    await renderApp({ repository });
+    await openPath('Settings', 'Pay Rules');
+    expect(screen.queryByLabelText('Weekly threshold')).toBeNull();
+
+    repository.setUnreadableEntities([]);
+    await pressButton('Try again');
+
+    expect(screen.getByLabelText('Weekly threshold')).toHaveDisplayValue('36');
+  });
+
   test('a render error shows the recovery screen, from which the app restarts', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const app = await renderApp({ data });

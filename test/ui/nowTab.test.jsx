@@ -113,6 +113,21 @@ describe('while running', () => {
     expectLiveAmount('$60.00');
   });
 
+  test('a start corrected to a later time of day means last night', async () => {
+    const app = await renderRunning({ shifts: [buildTestShift('2027-01-14 00:10', null)] });
+    await pressRow('Started');
+    await app.pickValue('Start time', '23:00');
+    await pressButton('Save');
+    expectText('Started yesterday, 11:00 PM');
+  });
+
+  test('after 16 h, "I finished earlier" ends the shift at the chosen time', async () => {
+    await renderRunning({ now: '2027-01-15 06:55' });
+    await pressButton('I finished earlier');
+    await pressButton('End shift');
+    expect(screen.getByTestId('summary-amount')).toHaveTextContent('$160.00');
+  });
+
   test('a planned break is announced', async () => {
     await renderRunning({ shifts: [{ ...runningShift, plannedBreakMinutes: 30 }] });
     expectText('Your planned 30 min break comes off at the end.');

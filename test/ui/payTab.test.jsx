@@ -99,13 +99,28 @@ describe('pay rates', () => {
   ])(
     'a new amount for the current rate, answered "%s", gives %s all-time',
     async (answer, total) => {
-      await openPay({}, '$20.00 an hour');
+      await openPay(
+        { payRates: [buildPayRate(2000), buildPayRate(2500, '2027-06-01')] },
+        '$20.00 an hour',
+      );
       await fillField('Hourly rate', '22');
       await pressButton('Save');
       await pressButton(answer);
       expectLabel(`${total}, All-time gross`);
     },
   );
+
+  test('a raise dated before the first rate was entered can become the current rate', async () => {
+    const app = await openPay({ payRates: [buildPayRate(2000, '2027-01-05')] }, 'Add rate');
+    await fillField('Hourly rate', '22');
+    await app.pickValue('Effective from', '2027-01-01');
+    await pressButton('Save');
+    await pressButton('$22.00 an hour');
+    expect(app.repository.getStoredData().payRates).toMatchObject([
+      { hourlyRate: 2000, effectiveFrom: '2026-12-31' },
+      { hourlyRate: 2200, effectiveFrom: '2027-01-01' },
+    ]);
+  });
 
   test('a second rate on one date gets a message beside the date', async () => {
     await openPay({ payRates: [buildPayRate(2000, '2027-01-05')] }, 'Add rate');

@@ -40,7 +40,7 @@ beforeEach(() => {
 describe('getStatus', () => {
   test.each([
     ['NOT_DETERMINED', 'undetermined'],
-    ['DENIED', 'denied'],
+    ['DENIED', Platform.OS === 'android' ? 'undetermined' : 'denied'],
     ['AUTHORIZED', 'granted'],
     ['PROVISIONAL', 'granted'],
   ])('maps the authorization status %s to %s', async (statusName, expected) => {

@@ -1,7 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildAppData, buildTestShift, NIGHT_RULES } from '../builders';
 import { advanceTime, fillField, pressButton, pressElement, renderApp } from './renderApp';
-import { expectNoText, expectText, getRow, openPath, pressRow, selectOption } from './steps';
+import {
+  toggleSwitch,
+  expectNoText,
+  expectText,
+  getRow,
+  openPath,
+  pressRow,
+  selectOption,
+} from './steps';
 
 const longShift = buildTestShift('2027-01-13 08:00', '2027-01-13 18:00');
 
@@ -80,6 +88,27 @@ describe('Pay Rules', () => {
     await openSettings('Pay Rules', { payRules: NIGHT_RULES }, { uses24HourClock: true });
     await fillField('Night ends', '2200');
     expectText('Night must start and end at different times.');
+  });
+
+  test('a refused night start is saved once the end makes it valid', async () => {
+    const app = await openSettings(
+      'Pay Rules',
+      { payRules: NIGHT_RULES },
+      { uses24HourClock: true },
+    );
+    await fillField('Night starts', '0600');
+    await fillField('Night ends', '0900');
+    expect(getPayRules(app)).toMatchObject({ nightStart: '06:00', nightEnd: '09:00' });
+  });
+
+  test('switching night pay and its mode back restores their values', async () => {
+    const payRules = { nightStart: '19:00', nightEnd: '07:00', nightValue: 450 };
+    const app = await openSettings('Pay Rules', { payRules });
+    await selectOption('Percentage');
+    await selectOption('Flat amount');
+    await toggleSwitch('Night pay');
+    await toggleSwitch('Night pay');
+    expect(getPayRules(app)).toMatchObject(payRules);
   });
 
   test('a flat $2.00 does not become 200%', async () => {

@@ -126,6 +126,23 @@ describe('scheduled shifts', () => {
     expect(listStates(app)).toEqual([expectedState]);
   });
 
+  test('a double tap on Worked answers one shift only', async () => {
+    const earlierShift = buildTestShift('2027-01-12 09:00', '2027-01-12 17:00', scheduled);
+    const app = await openUpcoming([earlierShift, passedShift]);
+    await pressRow('Worked');
+    await pressRow('Worked');
+    expect(listStates(app)).toEqual(['completed', 'scheduled']);
+  });
+
+  test('deletes in both lists are undone together', async () => {
+    const app = await openUpcoming([{ ...passedShift, state: 'completed' }, tomorrowShift]);
+    await runRowAction('Fri, Jan 15', 'delete');
+    await selectOption('Completed');
+    await runRowAction('Wed, Jan 13', 'delete');
+    await pressButton('Undo');
+    expect(listStates(app)).toEqual(['completed', 'scheduled']);
+  });
+
   test('a passed one can be corrected and saved as worked', async () => {
     const app = await openUpcoming([passedShift]);
     await pressButton('Edit');

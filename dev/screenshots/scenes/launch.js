@@ -1,5 +1,6 @@
 import { FORMAT_VERSION, FORMAT_VERSION_KEY } from '../../../src/storage/storedFormat';
 import { buildAppData, parseLocalTime } from '../../../test/builders';
+import { createNavigationSteps } from '../sceneData';
 
 const staleCommand = {
   commandId: 'stale',
@@ -19,6 +20,12 @@ export default [
     settings: { initialStorageEntries: { templates: '[{"id":' } },
   },
   { name: 'launch-read-failure', data: buildAppData(), settings: { isReadFailing: true } },
+  {
+    name: 'launch-read-failure-pay-rules',
+    data: buildAppData(),
+    settings: { isReadFailing: true },
+    steps: createNavigationSteps('Settings', 'Pay Rules'),
+  },
   {
     name: 'launch-write-failure',
     data: buildAppData(),

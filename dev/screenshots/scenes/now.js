@@ -70,6 +70,7 @@ export default [
       payRates: [buildPayRate(70_135)],
     }),
   ),
+  buildScene('now-overdue', '2027-01-15 06:00', buildDemoData({ shifts: [dayShift] })),
   buildScene('now-past-limit', '2027-01-15 16:00', buildDemoData({ shifts: [dayShift] })),
   buildScene('now-clock-set-back', '2027-01-14 07:00', buildDemoData({ shifts: [dayShift] })),
   buildScene(

@@ -47,7 +47,7 @@ export default [
   { name: 'settings-reminders', data, steps: openReminders },
   {
     name: 'settings-reminders-denied',
-    data: buildAppData({ deviceState: { hasRequestedNotificationPermission: true } }),
+    data: buildAppData(),
     settings: { notificationPermission: 'denied' },
     steps: openReminders,
   },

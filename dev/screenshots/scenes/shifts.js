@@ -9,7 +9,6 @@ import {
 
 const data = buildDemoData();
 const notificationsOff = { notificationPermission: 'denied' };
-const askedData = buildDemoData({ deviceState: { hasRequestedNotificationPermission: true } });
 const nightShift = buildTestShift('2027-01-13 18:00', '2027-01-14 02:30', { breakMinutes: 30 });
 const largeData = buildDemoData({
   payRates: [buildPayRate(150_000)],
@@ -34,7 +33,7 @@ export default [
   { name: 'shifts-upcoming-empty', steps: openUpcoming },
   {
     name: 'shifts-upcoming',
-    data: askedData,
+    data,
     now: parseLocalTime('2027-01-16 09:41'),
     settings: notificationsOff,
     steps: openUpcoming,
@@ -77,7 +76,7 @@ export default [
   { name: 'templates', data, steps: openTemplates },
   {
     name: 'template-edit',
-    data: askedData,
+    data,
     settings: notificationsOff,
     steps: createNavigationSteps('Shifts', 'Shifts menu', 'Templates', 'Opening'),
   },

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { SECONDS_PER_DAY } from '../time/instant';
+import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../time/instant';
 
 export const MAX_RATE_CENTS = 999_999;
 export const MAX_AMOUNT_CENTS = 999_999_999;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_SHIFT_SECONDS = SECONDS_PER_DAY;
+/** A shift that runs this long was probably not ended. */
+export const LONG_SHIFT_SECONDS = 16 * SECONDS_PER_HOUR;
 export const MAX_SHIFT_MINUTES = 1440;
 export const MAX_DAILY_HOURS = 24;
 export const MAX_WEEKLY_HOURS = 168;

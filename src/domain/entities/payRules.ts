@@ -11,6 +11,7 @@ import {
   MAX_DAILY_HOURS,
   MAX_MULTIPLIER,
   MAX_PAYDAY_OFFSET_DAYS,
+  MAX_PERCENT,
   MAX_WEEKLY_HOURS,
   MIN_MULTIPLIER,
 } from './limits';
@@ -38,6 +39,10 @@ export const payRulesSchema = z
     ({ nightStart, nightEnd }) =>
       nightStart === null || nightEnd === null ? nightStart === nightEnd : nightStart !== nightEnd,
     'nightStart and nightEnd must both be null, or be two different times',
+  )
+  .refine(
+    ({ nightMode, nightValue }) => nightMode === 'flat' || nightValue <= MAX_PERCENT,
+    `a percent nightValue must not exceed ${MAX_PERCENT}`,
   );
 
 export type PayRules = z.infer<typeof payRulesSchema>;

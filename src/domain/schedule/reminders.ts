@@ -1,5 +1,6 @@
+import { LONG_SHIFT_SECONDS } from '../entities/limits';
 import type { Shift } from '../entities/shift';
-import { SECONDS_PER_HOUR, type Instant } from '../time/instant';
+import type { Instant } from '../time/instant';
 import {
   formatRelativeDate,
   formatTime,
@@ -19,7 +20,6 @@ export interface ScheduledNotification {
 
 /** Android allows 50 pending triggers, and iOS 64. */
 const MAX_REMINDER_COUNT = 40;
-const STILL_WORKING_DELAY_SECONDS = 16 * SECONDS_PER_HOUR;
 
 export const STILL_WORKING_NOTIFICATION_ID = 'still-working';
 
@@ -48,7 +48,7 @@ function buildReminder(
 function buildStillWorkingNotice(runningShift: Shift): ScheduledNotification {
   return {
     id: STILL_WORKING_NOTIFICATION_ID,
-    triggerAt: runningShift.start + STILL_WORKING_DELAY_SECONDS,
+    triggerAt: runningShift.start + LONG_SHIFT_SECONDS,
     title: 'Still working?',
     body: 'Your shift has been running for 16 hours. Open Paydial to end it or fix its times.',
     startShiftId: null,

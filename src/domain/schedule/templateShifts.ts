@@ -65,12 +65,24 @@ export function planGeneration(
   return { newShifts, existingCount: occurrences.length - newShifts.length };
 }
 
-/** `upcomingShifts` at the template's new times, without those on a weekday that it dropped. */
-export function rescheduleShifts(upcomingShifts: readonly Shift[], template: Template): Shift[] {
-  return upcomingShifts
-    .filter(shift => template.weekdays.includes(getWeekday(getPlannedDate(shift))))
-    .map(shift => ({
-      ...shift,
-      ...getScheduleOn(getPlannedDate(shift), template, shift.timeZone),
-    }));
+/**
+ * `upcomingShifts` at the template's new times, without those on a weekday that it dropped. A shift
+ * stays as it is if the user changed its times, or if the new start has already passed.
+ */
+export function rescheduleShifts(
+  upcomingShifts: readonly Shift[],
+  template: Template,
+  now: Instant,
+): Shift[] {
+  return upcomingShifts.flatMap(shift => {
+    if (shift.start !== shift.plannedStart || shift.end !== shift.plannedEnd) {
+      return [shift];
+    }
+    const date = getPlannedDate(shift);
+    if (!template.weekdays.includes(getWeekday(date))) {
+      return [];
+    }
+    const schedule = getScheduleOn(date, template, shift.timeZone);
+    return [schedule.start > now ? { ...shift, ...schedule } : shift];
+  });
 }

@@ -1,9 +1,10 @@
-import { MAX_SHIFT_SECONDS } from '../entities/limits';
+import { LONG_SHIFT_SECONDS, MAX_SHIFT_SECONDS } from '../entities/limits';
 import { hasPassed, type Shift } from '../entities/shift';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE, type Instant } from '../time/instant';
 import { closeRecordedBreaks } from './breaks';
 
 const EARLY_START_SECONDS = 2 * SECONDS_PER_HOUR;
+const OVERDUE_SECONDS = 2 * SECONDS_PER_HOUR;
 const TYPICAL_SHIFT_SECONDS = 8 * SECONDS_PER_HOUR;
 
 /** The scheduled shift that a Start at `at` takes over: the nearest of those due within 2 h. */
@@ -42,6 +43,12 @@ export function findClockProblem(
   return now - runningShift.start > MAX_SHIFT_SECONDS ? 'pastLimit' : null;
 }
 
+/** Whether the running shift has outlasted its plan, or any usual shift, by enough to ask about it. */
+export function isEndOverdue({ start, plannedEnd }: Shift, now: Instant): boolean {
+  const hasOutlastedPlan = plannedEnd !== null && now >= plannedEnd + OVERDUE_SECONDS;
+  return hasOutlastedPlan || now - start >= LONG_SHIFT_SECONDS;
+}
+
 /** The prefilled answer to "When did you finish?". */
 export function suggestFinishTime({ start, plannedEnd }: Shift): Instant {
   const isPlanUsable =
@@ -64,9 +71,11 @@ function getApplicableBreakMinutes(shift: Shift, end: Instant): number {
 
 export function completeShift(runningShift: Shift, end: Instant): Shift {
   const shift = closeRecordedBreaks({ ...runningShift, state: 'completed', end }, end);
-  return shift.breaks.length > 0
-    ? shift
-    : { ...shift, breakMinutes: getApplicableBreakMinutes(shift, end) };
+  const plannedBreakMinutes = getApplicableBreakMinutes(shift, end);
+  // A recorded break that rounds to no minutes was a slip, and does not replace the planned one.
+  return shift.breakMinutes === 0 && plannedBreakMinutes > 0
+    ? { ...shift, breakMinutes: plannedBreakMinutes, breaks: [] }
+    : shift;
 }
 
 /** Makes a completed shift run again. Recorded breaks stay; an applied planned break does not. */

@@ -1,7 +1,8 @@
-import type { Shift, ShiftState } from '../entities/shift';
-import { SECONDS_PER_MINUTE, type Instant } from '../time/instant';
+import type { RecordedBreak, Shift, ShiftState } from '../entities/shift';
+import { SECONDS_PER_DAY, SECONDS_PER_MINUTE, type Instant, type Interval } from '../time/instant';
 import { closeRecordedBreaks } from './breaks';
 import { completeShift } from './lifecycle';
+import { addLocalDays } from './shiftTimes';
 
 /** An edit. A field that is absent keeps its stored value. */
 export interface ShiftChanges {
@@ -23,19 +24,39 @@ export function getReminderLeadMinutes({ start, reminderAt }: Shift): number | n
   return reminderAt === null ? null : Math.round((start - reminderAt) / SECONDS_PER_MINUTE);
 }
 
-/** A running shift takes an end only together with the state `completed`, and no other state. */
-export function canApplyChanges(shift: Shift, { state, end }: ShiftChanges): boolean {
+/** A running shift takes an end or a break only together with the state `completed`. */
+export function canApplyChanges(shift: Shift, { state, end, breakMinutes }: ShiftChanges): boolean {
   if (shift.state !== 'running') {
     return true;
   }
-  return end === undefined ? state === undefined : state === 'completed';
+  return end === undefined
+    ? state === undefined && breakMinutes === undefined
+    : state === 'completed';
 }
 
-function applyTimes(shift: Shift, { start = shift.start, end }: ShiftChanges): Shift {
-  if (shift.end === null) {
-    return end === undefined ? { ...shift, start } : completeShift({ ...shift, start }, end);
+/** Recorded breaks follow a shift that moves as a whole to another date. */
+function moveBreaks(shift: Shift, { start, end }: Interval): RecordedBreak[] {
+  const isMoved = start !== shift.start && end !== shift.end;
+  const dayCount = isMoved ? Math.round((start - shift.start) / SECONDS_PER_DAY) : 0;
+  const moveInstant = (instant: Instant) => addLocalDays(instant, dayCount, shift.timeZone);
+  return shift.breaks.map(recorded => ({
+    start: moveInstant(recorded.start),
+    end: recorded.end === null ? null : moveInstant(recorded.end),
+  }));
+}
+
+function applyTimes(shift: Shift, changes: ShiftChanges): Shift {
+  const { start = shift.start, end = shift.end } = changes;
+  if (end === null) {
+    return { ...shift, start };
   }
-  return closeRecordedBreaks({ ...shift, start, end: end ?? shift.end }, end ?? shift.end);
+  if (shift.end === null) {
+    return completeShift({ ...shift, start }, end);
+  }
+  return closeRecordedBreaks(
+    { ...shift, start, end, breaks: moveBreaks(shift, { start, end }) },
+    end,
+  );
 }
 
 export function applyShiftChanges(shift: Shift, changes: ShiftChanges): Shift {

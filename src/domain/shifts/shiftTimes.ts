@@ -1,3 +1,4 @@
+import { LONG_SHIFT_SECONDS } from '../entities/limits';
 import { addDays, countDaysBetween, type CalendarDate } from '../time/calendarDate';
 import { floorToMinute, SECONDS_PER_HOUR, type Instant, type Interval } from '../time/instant';
 import type { TimeOfDay } from '../time/timeOfDay';
@@ -18,6 +19,11 @@ function withLocalDate(instant: Instant, date: CalendarDate, timeZone: string): 
   }
   const seconds = instant - floorToMinute(instant);
   return toInstant(date, getLocalTime(instant, timeZone), timeZone) + seconds;
+}
+
+/** The same wall-clock time, `dayCount` days later. */
+export function addLocalDays(instant: Instant, dayCount: number, timeZone: string): Instant {
+  return withLocalDate(instant, addDays(getLocalDate(instant, timeZone), dayCount), timeZone);
 }
 
 function withLocalTime(instant: Instant, time: TimeOfDay, timeZone: string): Instant {
@@ -44,11 +50,10 @@ export function changeStartDate(
   timeZone: string,
 ): ShiftTimes {
   const dayCount = countDaysBetween(getLocalDate(times.start, timeZone), date);
-  const endDate = addDays(getLocalDate(times.end, timeZone), dayCount);
   return {
     ...times,
     start: withLocalDate(times.start, date, timeZone),
-    end: withLocalDate(times.end, endDate, timeZone),
+    end: addLocalDays(times.end, dayCount, timeZone),
   };
 }
 
@@ -62,4 +67,17 @@ export function changeEndDate(times: ShiftTimes, date: CalendarDate, timeZone: s
 
 export function changeEndTime(times: ShiftTimes, time: TimeOfDay, timeZone: string): ShiftTimes {
   return deriveEnd({ ...times, end: withLocalTime(times.end, time, timeZone) }, timeZone);
+}
+
+/** A time still ahead today means last night, unless that makes the running shift implausibly long. */
+export function changeRunningStartTime(
+  times: ShiftTimes,
+  time: TimeOfDay,
+  timeZone: string,
+  now: Instant,
+): ShiftTimes {
+  const start = withLocalTime(times.start, time, timeZone);
+  const previousDayStart = addLocalDays(start, -1, timeZone);
+  const isLastNight = start > now && now - previousDayStart < LONG_SHIFT_SECONDS;
+  return { ...times, start: isLastNight ? previousDayStart : start };
 }

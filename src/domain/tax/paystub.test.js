@@ -77,3 +77,17 @@ test('another remainder suggests after-tax deductions, net of the tax difference
 test('a remainder is not attributed to deductions while the federal line is blank', () => {
   expect(compareTestPaystub({ net: 80_000 }).suggestions).toEqual([]);
 });
+
+test("Colorado's own figure suggests Colorado rather than a percentage", () => {
+  expect(compareTestPaystub({ state: 2917 }).suggestions).toMatchObject([{ reason: 'coloradoOn' }]);
+});
+
+test('lower FICA taxes name the deduction that reduces FICA, and no remainder is guessed', () => {
+  const dental = { name: 'Dental', amountPerCheck: 4250, reducesFica: false };
+  const paystub = { ...BLANK_PAYSTUB, federal: 3190, medicare: 1388, net: 80_000 };
+  const context = { ...buildTaxContext(), preTaxDeductions: [dental] };
+  expect(comparePaystub(paystub, 100_000, context)).toMatchObject({
+    misflaggedDeduction: dental,
+    suggestions: [],
+  });
+});

@@ -10,6 +10,7 @@ import { templateSchema } from '../entities/template';
 import { fail, succeed, type Result } from '../result';
 import { doShiftsOverlap } from '../shifts/overlap';
 import { groupShiftsByMonth, listAllShifts } from '../shifts/shiftsByMonth';
+import { findLengthError } from '../shifts/validateShift';
 import { compareByStart, instantSchema, type Instant } from '../time/instant';
 
 const BACKUP_FORMAT = 'paydial-backup';
@@ -39,6 +40,19 @@ function hasOverlappingShifts(shifts: readonly Shift[]): boolean {
   });
 }
 
+function hasValidBreaks(shift: Shift): boolean {
+  const areInOrder = shift.breaks.every(
+    ({ start }, index) => index === 0 || (shift.breaks[index - 1]?.end ?? Infinity) <= start,
+  );
+  return areInOrder && findLengthError(shift) === null;
+}
+
+/** A refinement's message is written for users; zod's own messages are not. */
+function describeIssue({ code, path, message }: z.core.$ZodIssue): string {
+  const pathText = z.core.toDotPath(path);
+  return code === 'custom' ? `${pathText}: ${message}` : `${pathText} is missing or wrong`;
+}
+
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
 
 const backupSchema = z.object({
@@ -49,6 +63,7 @@ const backupSchema = z.object({
     'two rates start on the same date',
   ),
   shifts: createListSchema(shiftSchema)
+    .refine(shifts => shifts.every(hasValidBreaks), 'a break does not fit its shift')
     .refine(
       shifts => shifts.filter(({ state }) => state === 'running').length <= 1,
       'more than one shift is running',
@@ -98,8 +113,7 @@ export function parseBackup(text: string): Result<Backup> {
 
   const parsed = backupSchema.safeParse(json);
   if (!parsed.success) {
-    const [issue] = parsed.error.issues;
-    const detail = `${z.core.toDotPath(issue?.path ?? [])}: ${issue?.message}`;
+    const [detail = ''] = parsed.error.issues.map(describeIssue);
     return fail({ code: 'backupInvalid', detail });
   }
   const file = parsed.data;

@@ -4,7 +4,7 @@ import type { Shift } from '../../domain/entities/shift';
 import { describeError } from '../../domain/errorText';
 import { formatMoney } from '../../domain/money/moneyText';
 import { calculateDraftPay } from '../../domain/pay/draftPay';
-import { completeShift, suggestFinishTime } from '../../domain/shifts/lifecycle';
+import { completeShift, findClockProblem, suggestFinishTime } from '../../domain/shifts/lifecycle';
 import { changeEndDate, changeEndTime } from '../../domain/shifts/shiftTimes';
 import { findShiftError } from '../../domain/shifts/validateShift';
 import { formatDuration } from '../../domain/time/durationText';
@@ -20,7 +20,7 @@ interface FinishTimeProps {
   onEnded: (shiftId: string) => void;
 }
 
-/** Open while `shift` is given: a running shift that cannot end at the clock's current time. */
+/** Open while `shift` is given: a running shift that did not end at the clock's current time. */
 export function FinishTimeSheet({ shift, ...props }: FinishTimeProps & { shift?: Shift }) {
   return (
     <Sheet isOpen={shift !== undefined} onClose={props.onClose} title="When did you finish?">
@@ -40,15 +40,19 @@ function FinishTimeForm({ shift, onClose, onEnded }: FinishTimeProps & { shift: 
     isEndDatePicked: false,
   });
   const draft = completeShift(shift, times.end);
-  const error = findShiftError(draft, state.shiftsByMonth, clock.getNow());
-  const pay = error ? null : calculateDraftPay(draft, state, clock.getNow());
+  const now = clock.getNow();
+  // With the clock set back, the true finish time is in the phone's future.
+  const allowsFutureEnd = findClockProblem(shift, now) === 'beforeStart';
+  const futureError =
+    times.end > now && !allowsFutureEnd ? ({ code: 'endsInFuture' } as const) : null;
+  const error = findShiftError(draft, state.shiftsByMonth, now) ?? futureError;
+  const pay = error ? null : calculateDraftPay(draft, state, now);
 
   async function endShift() {
-    // With the clock set back, the true finish time is in the phone's future.
     const result = await updateShift(
       shift.id,
       { state: 'completed', end: times.end },
-      { allowsFutureEnd: true },
+      { allowsFutureEnd },
     );
     reportError(result);
     if (result.ok) {

@@ -13,19 +13,6 @@ import { selectShouldOfferNotifications } from '../../store/selectors/notificati
 import { selectScheduledShifts } from '../../store/selectors/shiftSelectors';
 import { Banner } from '../../ui';
 
-export function UnreadableDataBanner() {
-  const hasUnreadableData = useAppState(state => state.unreadableEntities.length > 0);
-  const { refreshDeviceState } = useActions();
-  return hasUnreadableData ? (
-    <Banner
-      tone="danger"
-      title="Some of your data didn’t load."
-      message="It’s still on this phone."
-      action={{ label: 'Try again', onPress: () => refreshDeviceState() }}
-    />
-  ) : null;
-}
-
 export function PayScheduleBanner() {
   const isConfirmed = useAppState(state => state.preferences.isPayScheduleConfirmed);
   const navigation = useNavigation();

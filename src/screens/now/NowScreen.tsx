@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { UnreadableDataBanner } from '../../components/unreadableData';
 import type { Shift } from '../../domain/entities/shift';
 import { findActiveBreak } from '../../domain/shifts/breaks';
 import { formatDateOfInstant } from '../../domain/time/timeText';
@@ -8,7 +9,6 @@ import { selectRunningShift } from '../../store/selectors/shiftSelectors';
 import { Chip, TabScreen, Text } from '../../ui';
 import { FinishTimeSheet } from './FinishTimeSheet';
 import { IdleContent } from './IdleContent';
-import { UnreadableDataBanner } from './NowBanners';
 import { RunningActions } from './RunningActions';
 import { RunningContent } from './RunningContent';
 import { SummarySheet } from './SummarySheet';
@@ -37,7 +37,11 @@ export function NowScreen() {
         }
       >
         <UnreadableDataBanner />
-        {runningShift ? <RunningContent shift={runningShift} /> : idleContent}
+        {runningShift ? (
+          <RunningContent shift={runningShift} onFinishTimeNeeded={setUnfinishedShiftId} />
+        ) : (
+          idleContent
+        )}
       </TabScreen>
       <FinishTimeSheet
         shift={runningShift?.id === unfinishedShiftId ? runningShift : undefined}

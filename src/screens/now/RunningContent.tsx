@@ -2,31 +2,26 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { DisplayModeSwitch } from '../../components/DisplayModeSwitch';
 import type { Shift } from '../../domain/entities/shift';
-import { findClockProblem } from '../../domain/shifts/lifecycle';
-import { useNow } from '../../hooks/useNow';
+import { findActiveBreak } from '../../domain/shifts/breaks';
 import { Banner, HeroCard, motion } from '../../ui';
 import { LiveDial } from './LiveDial';
 import { NotificationOfferBanner, PayScheduleBanner } from './NowBanners';
 import { PeriodCard } from './PeriodCard';
 import { RunningTimes } from './RunningTimes';
+import { ShiftLengthBanner } from './ShiftLengthBanner';
 
-const CLOCK_PROBLEM_TEXTS = {
-  pastLimit: {
-    title: 'Earnings stopped at 24 hours.',
-    message: 'Tap End shift to say when you finished.',
-  },
-  beforeStart: {
-    title: 'Your phone’s clock is before this shift’s start.',
-    message: 'Check its date and time, or edit the start.',
-  },
-};
+interface RunningContentProps {
+  shift: Shift;
+  onFinishTimeNeeded: (shiftId: string) => void;
+}
 
 /** The Now tab while `shift` runs. */
-export function RunningContent({ shift }: { shift: Shift }) {
-  const hasPendingBreak = Boolean(shift.plannedBreakMinutes) && shift.breaks.length === 0;
+export function RunningContent({ shift, onFinishTimeNeeded }: RunningContentProps) {
+  const hasPendingBreak =
+    Boolean(shift.plannedBreakMinutes) && shift.breakMinutes === 0 && !findActiveBreak(shift);
   return (
     <>
-      <ClockProblemBanner shift={shift} />
+      <ShiftLengthBanner shift={shift} onFinishedEarlier={() => onFinishTimeNeeded(shift.id)} />
       <HeroCard>
         <DisplayModeSwitch />
         <Animated.View entering={FadeIn.duration(motion.mediumDurationMs)}>
@@ -45,9 +40,4 @@ export function RunningContent({ shift }: { shift: Shift }) {
       <PayScheduleBanner />
     </>
   );
-}
-
-function ClockProblemBanner({ shift }: { shift: Shift }) {
-  const clockProblem = findClockProblem(shift, useNow('second'));
-  return clockProblem && <Banner tone="warning" {...CLOCK_PROBLEM_TEXTS[clockProblem]} />;
 }

@@ -1,4 +1,5 @@
 import { DisplayModeSwitch } from '../../components/DisplayModeSwitch';
+import { UnreadableDataBanner } from '../../components/unreadableData';
 import { TabScreen } from '../../ui';
 import { AllTimeCard } from './AllTimeCard';
 import { AwaitingPaydayCard } from './AwaitingPaydayCard';
@@ -9,6 +10,7 @@ import { PayRateList } from './rates/PayRateList';
 export function PayScreen() {
   return (
     <TabScreen title="Pay" headerTrailing={<DisplayModeSwitch isCompact />}>
+      <UnreadableDataBanner />
       <PaycheckCard />
       <AwaitingPaydayCard />
       <PeriodChart />

@@ -6,6 +6,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { version } from '../../../package.json';
+import { UnreadableDataBanner } from '../../components/unreadableData';
 import { findPayRate } from '../../domain/entities/payRate';
 import { formatMoney } from '../../domain/money/moneyText';
 import { useNow } from '../../hooks/useNow';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
 
   return (
     <TabScreen title="Settings">
+      <UnreadableDataBanner />
       <SectionHeader title="Your pay" />
       <ListCard>
         <Row

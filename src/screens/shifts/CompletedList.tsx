@@ -15,11 +15,14 @@ import {
 import { EmptyState, SectionHeader } from '../../ui';
 import { ShiftList } from './ShiftList';
 import { SwipeableShiftRow } from './SwipeableShiftRow';
-import { useDeleteWithUndo } from './useDeleteWithUndo';
 
-export function CompletedList({ state }: { state: AppState }) {
+interface CompletedListProps {
+  state: AppState;
+  onDelete: (shiftId: string) => Promise<void>;
+}
+
+export function CompletedList({ state, onDelete }: CompletedListProps) {
   const navigation = useNavigation();
-  const deleteShift = useDeleteWithUndo();
   const today = selectToday(state, useServices().clock.getNow());
   const shiftsByPeriod = selectCompletedShiftsByPeriod(state);
   const sections = useMemo(
@@ -47,7 +50,7 @@ export function CompletedList({ state }: { state: AppState }) {
       renderShift={shift => {
         const shiftPay = selectCompletedShiftPay(state, shift);
         return (
-          shiftPay && <SwipeableShiftRow shiftPay={shiftPay} state={state} onDelete={deleteShift} />
+          shiftPay && <SwipeableShiftRow shiftPay={shiftPay} state={state} onDelete={onDelete} />
         );
       }}
       emptyState={

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button, radii, sizes, spacing, Text } from '../../ui';
-import { useMarkShift } from './useMarkShift';
 
-export function PassedShiftQuestion({ shiftId }: { shiftId: string }) {
+interface PassedShiftQuestionProps {
+  shiftId: string;
+  onAnswer: (shiftId: string, state: 'completed' | 'skipped') => void;
+}
+
+export function PassedShiftQuestion({ shiftId, onAnswer }: PassedShiftQuestionProps) {
   const navigation = useNavigation();
-  const markShift = useMarkShift();
   return (
     <View style={styles.container}>
       <Text variant="hint" weight="bold" color="overtimeText">
@@ -14,7 +17,7 @@ export function PassedShiftQuestion({ shiftId }: { shiftId: string }) {
       <View style={styles.buttons}>
         <Button
           label="Worked"
-          onPress={() => markShift(shiftId, 'completed')}
+          onPress={() => onAnswer(shiftId, 'completed')}
           style={styles.button}
         />
         <Button
@@ -26,7 +29,7 @@ export function PassedShiftQuestion({ shiftId }: { shiftId: string }) {
         <Button
           label="Skipped"
           variant="tinted"
-          onPress={() => markShift(shiftId, 'skipped')}
+          onPress={() => onAnswer(shiftId, 'skipped')}
           style={styles.button}
         />
       </View>

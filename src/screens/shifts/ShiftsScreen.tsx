@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RemindersOffBanner } from '../../components/RemindersOffBanner';
+import { UnreadableDataBanner } from '../../components/unreadableData';
 import { useScreenState } from '../../hooks/useScreenState';
 import type { ShiftListName, TabParamList } from '../../navigation/routes';
 import type { AppState } from '../../store/appState';
@@ -11,6 +12,7 @@ import { SegmentedControl, spacing, TabScreen } from '../../ui';
 import { CompletedList } from './CompletedList';
 import { AddShiftMenu, MoreMenu } from './ShiftsMenus';
 import { UpcomingList } from './UpcomingList';
+import { useDeleteWithUndo } from './useDeleteWithUndo';
 
 const LIST_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -25,6 +27,7 @@ function getInitialListName(state: AppState): ShiftListName {
 
 export function ShiftsScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Shifts'>) {
   const state = useScreenState();
+  const deleteShift = useDeleteWithUndo();
   const [initialListName] = useState(() => getInitialListName(state));
   const listName = route.params?.listName ?? initialListName;
   const showList = (name: ShiftListName) => navigation.setParams({ listName: name });
@@ -47,19 +50,21 @@ export function ShiftsScreen({ route, navigation }: BottomTabScreenProps<TabPara
           value={listName}
           onChange={showList}
         />
+        <UnreadableDataBanner />
       </View>
       {listName === 'upcoming' ? (
         <UpcomingList
+          onDelete={deleteShift}
           state={state}
           banner={selectHasReminders(state) ? <RemindersOffBanner /> : undefined}
         />
       ) : (
-        <CompletedList state={state} />
+        <CompletedList state={state} onDelete={deleteShift} />
       )}
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -18,7 +18,7 @@ import { EmptyState, SectionHeader } from '../../ui';
 import { PassedShiftQuestion } from './PassedShiftQuestion';
 import { ShiftList } from './ShiftList';
 import { SwipeableShiftRow } from './SwipeableShiftRow';
-import { useDeleteWithUndo } from './useDeleteWithUndo';
+import { useMarkShift } from './useMarkShift';
 
 interface UpcomingSection {
   key: string;
@@ -50,9 +50,15 @@ function describeExpectedPay(shifts: Shift[], state: AppState, now: Instant): st
     : undefined;
 }
 
-export function UpcomingList({ state, banner }: { state: AppState; banner?: ReactElement }) {
+interface UpcomingListProps {
+  state: AppState;
+  banner?: ReactElement;
+  onDelete: (shiftId: string) => Promise<void>;
+}
+
+export function UpcomingList({ state, banner, onDelete }: UpcomingListProps) {
+  const markShift = useMarkShift();
   const navigation = useNavigation();
-  const deleteShift = useDeleteWithUndo();
   const now = useNow();
   return (
     <ShiftList
@@ -69,9 +75,9 @@ export function UpcomingList({ state, banner }: { state: AppState; banner?: Reac
           <SwipeableShiftRow
             shiftPay={calculateDraftPay(shift, state, now)}
             state={state}
-            onDelete={deleteShift}
+            onDelete={onDelete}
           />
-          {hasPassed(shift, now) && <PassedShiftQuestion shiftId={shift.id} />}
+          {hasPassed(shift, now) && <PassedShiftQuestion shiftId={shift.id} onAnswer={markShift} />}
         </>
       )}
       emptyState={

@@ -1,7 +1,8 @@
+import { useRef } from 'react';
 import type { Result } from '../../domain/result';
 import { useActions } from '../../hooks/useActions';
 import { useReportError } from '../../hooks/useReportError';
-import { showToast } from '../../ui';
+import { DOUBLE_TAP_MS, showToast } from '../../ui';
 
 const CONFIRMATIONS = { completed: 'Shift saved as worked', skipped: 'Shift skipped' };
 
@@ -9,8 +10,17 @@ const CONFIRMATIONS = { completed: 'Shift saved as worked', skipped: 'Shift skip
 export function useMarkShift() {
   const { updateShift } = useActions();
   const reportError = useReportError();
+  const lastMarkedAtMs = useRef(0);
 
-  return async (shiftId: string, state: keyof typeof CONFIRMATIONS): Promise<Result<unknown>> => {
+  return async (
+    shiftId: string,
+    state: keyof typeof CONFIRMATIONS,
+  ): Promise<Result<unknown> | null> => {
+    // The next passed shift slides under the finger, where a double tap would answer it too.
+    if (Math.abs(Date.now() - lastMarkedAtMs.current) < DOUBLE_TAP_MS) {
+      return null;
+    }
+    lastMarkedAtMs.current = Date.now();
     const result = await updateShift(shiftId, { state });
     reportError(result);
     if (result.ok) {

@@ -31,7 +31,11 @@ function toPermission(status: AuthorizationStatus): NotificationPermission {
   if (status === AuthorizationStatus.NOT_DETERMINED) {
     return 'undetermined';
   }
-  return status === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  if (status === AuthorizationStatus.DENIED) {
+    // Android also reports DENIED before the first request.
+    return Platform.OS === 'android' ? 'undetermined' : 'denied';
+  }
+  return 'granted';
 }
 
 async function getStatus(): Promise<NotificationStatus> {

@@ -53,6 +53,12 @@ export function createDeviceActions(
 
     clearRequestedStart: () => setState({ requestedStartShiftId: null }),
 
-    clearStorageNotice: () => setState({ storageNotice: null }),
+    /** Call once the user has seen the notice; until then, every launch repeats it. */
+    clearStorageNotice: () =>
+      runAction(async ({ repository }) => {
+        setState({ storageNotice: null });
+        await repository.acknowledgeCorruption().catch(logFailure('acknowledgeCorruption'));
+        return succeed(null);
+      }),
   };
 }

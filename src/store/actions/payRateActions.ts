@@ -6,21 +6,22 @@ import { selectCanDeletePayRate } from '../selectors/shiftSelectors';
 import { getStateWithShifts } from './commitShifts';
 import { assignId, removeRecord, upsertRecord, type Draft } from './records';
 
-export async function savePayRate(
+/** Adds or edits the rates of `drafts` in one write, and resolves with them. */
+export async function savePayRates(
   context: ActionContext,
-  draft: Draft<Omit<PayRate, 'createdAt'>>,
-): Promise<Result<PayRate>> {
-  const { payRates } = context.getState();
-  const createdAt = payRates.find(({ id }) => id === draft.id)?.createdAt ?? context.now;
-  const payRate = payRateSchema.parse({ ...assignId(draft), createdAt });
-  const isDateUsed = payRates.some(
-    other => other.id !== payRate.id && other.effectiveFrom === payRate.effectiveFrom,
-  );
-  if (isDateUsed) {
+  drafts: Draft<Omit<PayRate, 'createdAt'>>[],
+): Promise<Result<PayRate[]>> {
+  const storedRates = context.getState().payRates;
+  const savedRates = drafts.map(draft => {
+    const createdAt = storedRates.find(({ id }) => id === draft.id)?.createdAt ?? context.now;
+    return payRateSchema.parse({ ...assignId(draft), createdAt });
+  });
+  const payRates = savedRates.reduce(upsertRecord, storedRates);
+  if (new Set(payRates.map(payRate => payRate.effectiveFrom)).size < payRates.length) {
     return fail('duplicateRateDate');
   }
-  await context.commit({ payRates: sortPayRates(upsertRecord(payRates, payRate)) });
-  return succeed(payRate);
+  await context.commit({ payRates: sortPayRates(payRates) });
+  return succeed(savedRates);
 }
 
 export async function deletePayRate(context: ActionContext, payRateId: string): Promise<Result> {

@@ -39,7 +39,7 @@ function listUpdatedShifts(
   const previousTemplate = context.getState().templates.find(({ id }) => id === template.id);
   const weekdays = template.weekdays.filter(day => !previousTemplate?.weekdays.includes(day));
   return [
-    ...rescheduleShifts(upcomingShifts, template),
+    ...rescheduleShifts(upcomingShifts, template, context.now),
     ...planTemplateGeneration(context, { ...template, weekdays }).newShifts,
   ].map(shift => prepareShift(context, shift));
 }

@@ -1,13 +1,12 @@
 import type { NotificationPermission } from '../../services/notificationService';
 import type { AppState } from '../appState';
 
-/** Android reports "never asked" as denied, so a denial counts only after the app has asked. */
+/** A permission that is still undetermined after the app has asked was denied, on Android. */
 export function selectNotificationPermission(state: AppState): NotificationPermission {
   const { permission } = state.notificationStatus;
-  if (permission === 'granted') {
-    return 'granted';
-  }
-  return state.deviceState.hasRequestedNotificationPermission ? 'denied' : 'undetermined';
+  return permission === 'undetermined' && state.deviceState.hasRequestedNotificationPermission
+    ? 'denied'
+    : permission;
 }
 
 /** The app offers notifications unasked only until the user has given any answer. */

@@ -58,15 +58,14 @@ export function selectShiftById({ shiftsByMonth }: ShiftData, shiftId: string): 
   return findShiftById(shiftsByMonth, shiftId);
 }
 
-function selectHasShifts({ shiftsByMonth }: ShiftData): boolean {
-  return Object.values(shiftsByMonth).some(month => month.length > 0);
-}
-
 export function selectHasReminders(data: ShiftData): boolean {
   return selectScheduledShifts(data).some(shift => shift.reminderAt !== null);
 }
 
-/** The only rate cannot be deleted while shifts exist. */
+/** The only rate cannot be deleted while shifts exist. Skipped ones, which earn nothing, do not count. */
 export function selectCanDeletePayRate(data: ShiftData & Pick<AppData, 'payRates'>): boolean {
-  return data.payRates.length > 1 || !selectHasShifts(data);
+  return (
+    data.payRates.length > 1 ||
+    !findLastShift(data.shiftsByMonth, ({ state }) => state !== 'skipped')
+  );
 }

@@ -11,6 +11,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '../theme/tokens';
 
 const HOST_NAME = 'overlays';
 
@@ -75,9 +76,20 @@ export function Overlay({ isOpen, onRequestClose, children }: OverlayProps) {
         style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
       >
         {children}
+        <DoubleTapShield />
       </View>
     </Portal>
   );
+}
+
+/** Absorbs the second half of a double tap, which would hit whatever has just opened under it. */
+function DoubleTapShield() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsActive(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({

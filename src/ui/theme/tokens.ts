@@ -55,3 +55,6 @@ export const motion = {
 } as const;
 
 export const DISABLED_OPACITY = 0.45;
+
+/** Two presses within this time are taken as one gesture. */
+export const DOUBLE_TAP_MS = 450;

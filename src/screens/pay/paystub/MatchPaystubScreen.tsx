@@ -3,8 +3,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { OptionRow } from '../../../components/OptionRow';
+import { ReadableEntityGuard } from '../../../components/unreadableData';
 import { findPayRate } from '../../../domain/entities/payRate';
-import { comparePaystub, PAYSTUB_LINES } from '../../../domain/tax/paystub';
+import { getPayday } from '../../../domain/pay/payPeriod';
+import { comparePaystub } from '../../../domain/tax/paystub';
+import { PAYSTUB_LINES } from '../../../domain/tax/paystubLines';
 import { formatDateRange } from '../../../domain/time/timeText';
 import { useFormExit } from '../../../hooks/useFormExit';
 import { useNow } from '../../../hooks/useNow';
@@ -29,18 +32,32 @@ const MAX_PERIOD_OPTION_COUNT = 12;
 
 const resolver = zodResolver(paystubFormSchema);
 
-export function MatchPaystubScreen({ route }: RootScreenProps<'MatchPaystub'>) {
+const TITLE = 'Match my paystub';
+
+export function MatchPaystubScreen(props: RootScreenProps<'MatchPaystub'>) {
+  return (
+    <ReadableEntityGuard entityName="taxSettings" screenTitle={TITLE}>
+      <MatchPaystubForm {...props} />
+    </ReadableEntityGuard>
+  );
+}
+
+function MatchPaystubForm({ route }: RootScreenProps<'MatchPaystub'>) {
   const state = useScreenState();
   const now = useNow();
   const currentPeriod = selectCurrentPeriod(state, now);
   const previousPeriods = selectPreviousPeriods(state, now).slice(0, MAX_PERIOD_OPTION_COUNT);
+  const today = selectToday(state, now);
+  const lastPaidPeriod = previousPeriods.find(
+    previous => (getPayday(state.payRules, previous) ?? today) <= today,
+  );
   const [date, setDate] = useState(
-    route.params?.date ?? (previousPeriods[0] ?? currentPeriod).startDate,
+    route.params?.date ?? (lastPaidPeriod ?? previousPeriods[0] ?? currentPeriod).startDate,
   );
   const period = getPeriodOfDate(state.payRules, date);
   const periodOptions = [...new Set([currentPeriod, ...previousPeriods, period])].map(option => ({
     value: option.startDate,
-    label: formatDateRange(option, selectToday(state, now)),
+    label: formatDateRange(option, today),
   }));
 
   const { control, formState } = useForm({
@@ -57,11 +74,11 @@ export function MatchPaystubScreen({ route }: RootScreenProps<'MatchPaystub'>) {
   );
   const hasAdjustments = Object.keys(comparison.adjustments).length > 0;
   const { applyChanges, undoChanges, canUndo } = useUndoableTaxChanges();
-  useFormExit(hasAdjustments && !canUndo);
+  useFormExit(formState.isDirty && !canUndo);
 
   return (
     <DetailScreen
-      title="Match my paystub"
+      title={TITLE}
       footer={
         <ButtonRow>
           {canUndo && <Button label="Undo" variant="tinted" onPress={undoChanges} />}

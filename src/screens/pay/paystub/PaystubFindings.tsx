@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Diff from 'lucide-react-native/icons/diff';
 import type { TaxSettings } from '../../../domain/entities/taxSettings';
@@ -7,10 +8,13 @@ import {
   getShortfallSeconds,
   type Adjustments,
   type PaystubComparison,
-  type SettingSuggestion,
 } from '../../../domain/tax/paystub';
+import type { SettingSuggestion } from '../../../domain/tax/paystubSuggestions';
 import { formatSpokenDuration } from '../../../domain/time/durationText';
 import { Banner } from '../../../ui';
+
+/** Employers round clock times, so a smaller shortfall is no sign of underpayment. */
+const MIN_SHORTFALL_SECONDS = 180;
 
 function describeSuggestion({ reason, changes }: SettingSuggestion) {
   switch (reason) {
@@ -18,6 +22,8 @@ function describeSuggestion({ reason, changes }: SettingSuggestion) {
       return { message: 'Your paystub has no Social Security withheld.', label: 'Turn it off' };
     case 'socialSecurityOn':
       return { message: 'Your paystub withholds Social Security.', label: 'Turn it on' };
+    case 'coloradoOn':
+      return { message: 'Your state tax is what Colorado withholds.', label: 'Use Colorado' };
     case 'coRoundWhole':
       return { message: 'Your employer rounds Colorado tax to whole dollars.', label: 'Round it' };
     case 'otherStatePercent':
@@ -55,18 +61,31 @@ interface PaystubFindingsProps {
 
 export function PaystubFindings({ comparison, rateCents, onApply }: PaystubFindingsProps) {
   const { gross: grossDifference, ...taxDifferences } = comparison.differences;
-  const shortfallCents = -(grossDifference ?? 0);
+  const navigation = useNavigation();
+  const { misflaggedDeduction } = comparison;
+  const shortfallCents = Math.max(0, -(grossDifference ?? 0));
+  const shortfallSeconds = rateCents ? getShortfallSeconds(shortfallCents, rateCents) : 0;
   const enteredDifferences = Object.values(taxDifferences).filter(cents => cents !== null);
   const isMatch = enteredDifferences.length > 0 && enteredDifferences.every(cents => cents === 0);
   const adjustmentsText = describeAdjustments(comparison.adjustments);
 
   return (
     <>
-      {shortfallCents > 0 && rateCents !== undefined && (
+      {shortfallSeconds >= MIN_SHORTFALL_SECONDS && (
         <Banner
           tone="warning"
           title="You may have been underpaid."
-          message={`The paystub’s gross is ${formatMoney(shortfallCents)} below what you tracked, about ${formatSpokenDuration(getShortfallSeconds(shortfallCents, rateCents))} of pay. Check your shifts, then ask your employer.`}
+          message={`The paystub’s gross is ${formatMoney(shortfallCents)} below what you tracked, about ${formatSpokenDuration(shortfallSeconds)} of pay. Check your shifts, then ask your employer.`}
+        />
+      )}
+      {misflaggedDeduction && (
+        <Banner
+          message={`On your paystub, ${misflaggedDeduction.name} ${misflaggedDeduction.reducesFica ? 'doesn’t reduce' : 'reduces'} Social Security and Medicare. Change its “Reduces FICA” switch.`}
+          action={{
+            label: 'Edit it',
+            onPress: () =>
+              navigation.navigate('DeductionEdit', { deductionId: misflaggedDeduction.id }),
+          }}
         />
       )}
       {comparison.suggestions.map(suggestion => {

@@ -1,7 +1,8 @@
 import type { Control } from 'react-hook-form';
 import { NumberRow } from '../../../components/FormRows';
 import { formatMoney } from '../../../domain/money/moneyText';
-import type { Paystub, PaystubComparison, PaystubLine } from '../../../domain/tax/paystub';
+import type { PaystubComparison } from '../../../domain/tax/paystub';
+import type { Paystub, PaystubLine } from '../../../domain/tax/paystubLines';
 import { Span } from '../../../ui';
 import type { PaystubFormInput } from './paystubForm';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { allowBlank, amountField } from '../../../domain/input/fieldSchemas';
-import { PAYSTUB_LINES } from '../../../domain/tax/paystub';
+import { PAYSTUB_LINES } from '../../../domain/tax/paystubLines';
 
 const lineField = allowBlank(amountField, null);
 

@@ -19,7 +19,7 @@ import { selectToday } from '../../../store/selectors/paycheckSelectors';
 import { selectCanDeletePayRate } from '../../../store/selectors/shiftSelectors';
 import { Button, DetailScreen, ListCard, Row, Text } from '../../../ui';
 import { RateInputCard } from './RateInputCard';
-import { useRaiseQuestion } from './useRaiseQuestion';
+import { useRateQuestions } from './useRateQuestions';
 
 const resolver = zodResolver(z.object({ hourlyRate: rateField, effectiveFrom: z.string() }));
 
@@ -28,7 +28,7 @@ export function PayRateEditScreen({ route }: RootScreenProps<'PayRateEdit'>) {
   const today = selectToday(state, useNow());
   const actions = useActions();
   const confirmDelete = useConfirmDelete();
-  const askAboutRaise = useRaiseQuestion(today);
+  const { resolveEditedRate, resolveNewRate } = useRateQuestions(today);
   const [payRate] = useState(state.payRates.find(({ id }) => id === route.params?.payRateId));
   const [isFirstRate] = useState(state.payRates.length === 0);
   const { control, handleSubmit, formState, setError } = useForm({
@@ -43,11 +43,11 @@ export function PayRateEditScreen({ route }: RootScreenProps<'PayRateEdit'>) {
   const date = useController({ control, name: 'effectiveFrom' });
 
   const savePayRate = handleSubmit(async values => {
-    const draft = payRate ? await askAboutRaise(payRate, values) : values;
-    if (draft === null) {
+    const drafts = await (payRate ? resolveEditedRate(payRate, values) : resolveNewRate(values));
+    if (drafts === null) {
       return;
     }
-    const result = await actions.savePayRate(draft);
+    const result = await actions.savePayRates(drafts);
     if (!result.ok && result.error.code === 'duplicateRateDate') {
       setError('effectiveFrom', { message: ERROR_TEXTS.duplicateRateDate });
     } else {

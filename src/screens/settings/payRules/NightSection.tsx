@@ -1,11 +1,11 @@
 import Moon from 'lucide-react-native/icons/moon';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { PayRules } from '../../../domain/entities/payRules';
 import { amountOrZeroField, percentOrZeroField } from '../../../domain/input/fieldSchemas';
-import { timeField } from '../../../domain/input/timeField';
-import type { TimeOfDay } from '../../../domain/time/timeOfDay';
 import { ListCard, SectionHeader, SegmentedControl, spacing, SwitchRow } from '../../../ui';
 import { SettingNumberRow } from '../fields/SettingNumberRow';
-import { SettingTimeRow } from '../fields/SettingTimeRow';
+import { NightTimeRow } from './NightTimeRow';
 import type { PayRulesSectionProps } from './sectionProps';
 
 const DEFAULT_WINDOW = { nightStart: '22:00', nightEnd: '06:00' };
@@ -31,16 +31,25 @@ const VALUE_ROWS = {
   },
 } as const;
 
-function createWindowField(otherTime: TimeOfDay) {
-  return timeField.refine(
-    time => time !== otherTime,
-    'Night must start and end at different times.',
-  );
-}
-
 export function NightSection({ payRules, onSave }: PayRulesSectionProps) {
   const { nightStart, nightEnd, nightMode } = payRules;
   const isOn = nightStart !== null && nightEnd !== null;
+  // What a switch replaced, so that switching back restores it.
+  const previous = useRef({ window: DEFAULT_WINDOW, values: { flat: 0, percent: 0 } });
+
+  function toggleNightPay() {
+    if (isOn) {
+      previous.current.window = { nightStart, nightEnd };
+    }
+    onSave(isOn ? NO_WINDOW : previous.current.window);
+  }
+
+  function changeMode(newMode: PayRules['nightMode']) {
+    // The value changes its unit with the mode: $2.00 must not become 200%.
+    previous.current.values[nightMode] = payRules.nightValue;
+    onSave({ nightMode: newMode, nightValue: previous.current.values[newMode] });
+  }
+
   return (
     <>
       <SectionHeader title="Night differential" />
@@ -50,20 +59,20 @@ export function NightSection({ payRules, onSave }: PayRulesSectionProps) {
           title="Night pay"
           hint="Extra pay for hours worked at night"
           value={isOn}
-          onChange={shouldBeOn => onSave(shouldBeOn ? DEFAULT_WINDOW : NO_WINDOW)}
+          onChange={toggleNightPay}
         />
         {isOn && [
-          <SettingTimeRow
+          <NightTimeRow
             key="start"
             title="Night starts"
-            schema={createWindowField(nightEnd)}
+            otherTime={nightEnd}
             value={nightStart}
             onSave={time => onSave({ nightStart: time })}
           />,
-          <SettingTimeRow
+          <NightTimeRow
             key="end"
             title="Night ends"
-            schema={createWindowField(nightStart)}
+            otherTime={nightStart}
             value={nightEnd}
             onSave={time => onSave({ nightEnd: time })}
           />,
@@ -72,8 +81,7 @@ export function NightSection({ payRules, onSave }: PayRulesSectionProps) {
               label="Night pay is"
               options={MODE_OPTIONS}
               value={nightMode}
-              // The value changes its unit with the mode: $2.00 must not become 200%.
-              onChange={mode => onSave({ nightMode: mode, nightValue: 0 })}
+              onChange={changeMode}
             />
           </View>,
           <SettingNumberRow

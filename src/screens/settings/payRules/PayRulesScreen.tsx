@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ReadableEntityGuard } from '../../../components/unreadableData';
 import type { PayRules } from '../../../domain/entities/payRules';
 import { useActions } from '../../../hooks/useActions';
 import { useReportError } from '../../../hooks/useReportError';
@@ -11,7 +12,17 @@ import { OvertimeSection } from './OvertimeSection';
 import { ScheduleSection } from './ScheduleSection';
 import { useGrossImpact } from './useGrossImpact';
 
-export function PayRulesScreen({ navigation }: RootScreenProps<'PayRules'>) {
+const TITLE = 'Pay Rules';
+
+export function PayRulesScreen(props: RootScreenProps<'PayRules'>) {
+  return (
+    <ReadableEntityGuard entityName="payRules" screenTitle={TITLE}>
+      <PayRulesForm {...props} />
+    </ReadableEntityGuard>
+  );
+}
+
+function PayRulesForm({ navigation }: RootScreenProps<'PayRules'>) {
   const state = useScreenState();
   const actions = useActions();
   const reportError = useReportError();
@@ -49,7 +60,7 @@ export function PayRulesScreen({ navigation }: RootScreenProps<'PayRules'>) {
 
   return (
     <DetailScreen
-      title="Pay Rules"
+      title={TITLE}
       footer={
         (impactCents !== 0 || needsConfirmation) && (
           <>

@@ -12,7 +12,7 @@ import {
   selectCurrentPeriod,
   selectPaycheckContext,
 } from '../../../store/selectors/paycheckSelectors';
-import { ListCard, SectionHeader, SwitchRow } from '../../../ui';
+import { Banner, ListCard, SectionHeader, SwitchRow } from '../../../ui';
 import { SettingNumberRow } from '../fields/SettingNumberRow';
 import { useTaxSettings } from './useTaxSettings';
 
@@ -78,6 +78,13 @@ export function PayrollSection() {
           {...bindField('afterTaxPerCheck')}
         />
       </ListCard>
+      {coloradoOn && taxSettings.otherStatePercent > 0 && (
+        <Banner
+          tone="warning"
+          title="Two states’ taxes are on."
+          message="Most paychecks have only one."
+        />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { ReadableEntityGuard } from '../../../components/unreadableData';
 import { DetailScreen } from '../../../ui';
 import { CalibrationSection } from './CalibrationSection';
 import { DeductionsSection } from './DeductionsSection';
@@ -6,9 +7,19 @@ import { PayrollSection } from './PayrollSection';
 import { ProjectionSection } from './ProjectionSection';
 import { SummaryCard } from './SummaryCard';
 
+const TITLE = 'Take-Home Estimate';
+
 export function TakeHomeEstimateScreen() {
   return (
-    <DetailScreen title="Take-Home Estimate" pinnedContent={<SummaryCard />}>
+    <ReadableEntityGuard entityName="taxSettings" screenTitle={TITLE}>
+      <TakeHomeEstimateForm />
+    </ReadableEntityGuard>
+  );
+}
+
+function TakeHomeEstimateForm() {
+  return (
+    <DetailScreen title={TITLE} pinnedContent={<SummaryCard />}>
       <FilingSection />
       <ProjectionSection />
       <PayrollSection />

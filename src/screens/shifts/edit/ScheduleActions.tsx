@@ -21,7 +21,7 @@ export function ScheduleActions({ shift, onFinish }: ScheduleActionsProps) {
 
   async function skipShift() {
     const result = await markShift(shift.id, 'skipped');
-    if (result.ok) {
+    if (result?.ok) {
       onFinish(result);
     }
   }

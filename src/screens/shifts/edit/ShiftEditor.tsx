@@ -100,7 +100,14 @@ export function ShiftEditor({ shift, mode }: { shift: Shift; mode: EditMode }) {
       }
     >
       {shift.state === 'scheduled' && values.reminderLeadMinutes !== null && <RemindersOffBanner />}
-      <ShiftFieldsCard control={control} shift={shift} state={state} error={error} />
+      <ShiftFieldsCard
+        control={control}
+        shift={shift}
+        draft={draft}
+        state={state}
+        now={now}
+        error={error}
+      />
       <DraftNotices draft={draft} state={state} now={now} />
       <NoteArea control={control} name="note" />
       <GrossPayCard draft={draft} state={state} />

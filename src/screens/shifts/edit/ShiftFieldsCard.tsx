@@ -11,9 +11,11 @@ import type { AppError } from '../../../domain/result';
 import {
   changeEndDate,
   changeEndTime,
+  changeRunningStartTime,
   changeStartDate,
   changeStartTime,
 } from '../../../domain/shifts/shiftTimes';
+import type { Instant } from '../../../domain/time/instant';
 import { getLocalDate } from '../../../domain/time/zonedTime';
 import type { AppState } from '../../../store/appState';
 import { Chip, ListCard, Row } from '../../../ui';
@@ -22,12 +24,31 @@ import type { ShiftFormInput, ShiftFormOutput } from './shiftForm';
 interface ShiftFieldsCardProps {
   control: Control<ShiftFormInput, unknown, ShiftFormOutput>;
   shift: Shift;
+  /** `shift` with the current values. */
+  draft: Shift;
   state: AppState;
+  now: Instant;
   /** The error that saving the current values would give. */
   error: AppError | null;
 }
 
-export function ShiftFieldsCard({ control, shift, state, error }: ShiftFieldsCardProps) {
+function describeRecordedBreaks(shift: Shift, draft: Shift): string | undefined {
+  if (shift.breaks.length === 0) {
+    return undefined;
+  }
+  return draft.breakMinutes === shift.breakMinutes
+    ? `${formatCount(shift.breaks.length, 'timed break')}. A new number replaces the timing.`
+    : `Now ${draft.breakMinutes} min, instead of the ${shift.breakMinutes} you timed`;
+}
+
+export function ShiftFieldsCard({
+  control,
+  shift,
+  draft,
+  state,
+  now,
+  error,
+}: ShiftFieldsCardProps) {
   const { timeZone } = state;
   const { value: times, onChange: setTimes } = useController({ control, name: 'times' }).field;
   const reminder = useController({ control, name: 'reminderLeadMinutes' }).field;
@@ -50,7 +71,13 @@ export function ShiftFieldsCard({ control, shift, state, error }: ShiftFieldsCar
             value={times.start}
             isInvalid={isRunning && timeError !== undefined}
             onDateChange={date => setTimes(changeStartDate(times, date, timeZone))}
-            onTimeChange={time => setTimes(changeStartTime(times, time, timeZone))}
+            onTimeChange={time =>
+              setTimes(
+                isRunning
+                  ? changeRunningStartTime(times, time, timeZone, now)
+                  : changeStartTime(times, time, timeZone),
+              )
+            }
           />
         }
       />
@@ -77,10 +104,7 @@ export function ShiftFieldsCard({ control, shift, state, error }: ShiftFieldsCar
           name="breakMinutes"
           unit="minutes"
           title="Unpaid break"
-          hint={
-            shift.breaks.length > 0 &&
-            `${formatCount(shift.breaks.length, 'timed break')}. A new number replaces the timing.`
-          }
+          hint={describeRecordedBreaks(shift, draft)}
           error={breakError}
         />
       )}

@@ -1,10 +1,11 @@
-import type { FieldSchema } from '../../../domain/input/fieldSchemas';
+import { useEffect, useEffectEvent } from 'react';
+import { timeField } from '../../../domain/input/timeField';
 import type { Result } from '../../../domain/result';
 import type { TimeOfDay } from '../../../domain/time/timeOfDay';
 import { formatTimeOfDay } from '../../../domain/time/timeText';
 import { useAppState } from '../../../hooks/useAppState';
 import { PillInput, Row, SegmentedControl } from '../../../ui';
-import { useSettingField } from './useSettingField';
+import { useSettingField } from '../fields/useSettingField';
 
 const DIGIT = /\d/;
 
@@ -19,21 +20,32 @@ function getTimeMask(text = ''): (RegExp | string)[] {
   return digitCount === 3 ? [DIGIT, ':', DIGIT, DIGIT] : [DIGIT, DIGIT, ':', DIGIT, DIGIT];
 }
 
-interface SettingTimeRowProps {
+interface NightTimeRowProps {
   title: string;
-  schema: FieldSchema<TimeOfDay>;
+  /** The window's other edge, which this time must differ from. */
+  otherTime: TimeOfDay;
   value: TimeOfDay;
   onSave: (time: TimeOfDay) => Promise<Result>;
 }
 
 /** A masked HH:mm input, with AM and PM on a 12-hour device. */
-export function SettingTimeRow({ title, ...options }: SettingTimeRowProps) {
+export function NightTimeRow({ title, otherTime, ...options }: NightTimeRowProps) {
   const uses24HourClock = useAppState(state => state.uses24HourClock);
   const { inputProps, error } = useSettingField({
     ...options,
+    schema: timeField.refine(
+      time => time !== otherTime,
+      'Night must start and end at different times.',
+    ),
     formatValue: time => formatTimeOfDay(time, uses24HourClock),
   });
   const [digits = '', meridiem] = inputProps.value.split(' ');
+
+  // A time that was refused for equaling the other one becomes valid when that one changes.
+  const retryRefusedText = useEffectEvent(() => error && inputProps.onChangeText(inputProps.value));
+  useEffect(() => {
+    retryRefusedText();
+  }, [otherTime]);
 
   return (
     <Row
