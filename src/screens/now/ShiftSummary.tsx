@@ -13,6 +13,8 @@ import { selectIsTakeHome, selectPaycheck } from '../../store/selectors/paycheck
 import { selectPeriodOfShift } from '../../store/selectors/periodSelectors';
 import { Amount, IconBadge, ListCard, Row, spacing, Text } from '../../ui';
 
+const MAX_TIME_FONT_SCALE = 1.3;
+
 export function ShiftSummary({ shift, state }: { shift: Shift; state: AppState }) {
   const now = useServices().clock.getNow();
   const pay = calculateDraftPay(shift, state, now);
@@ -38,11 +40,20 @@ export function ShiftSummary({ shift, state }: { shift: Shift; state: AppState }
       <View style={styles.timeline}>
         <TimelineBar timeline={pay.timeline} />
         <View style={styles.times}>
-          <Text variant="hint">{formatTime(shift.start, state)}</Text>
-          <Text variant="hint" align="center" style={styles.duration}>
+          <Text variant="hint" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+            {formatTime(shift.start, state)}
+          </Text>
+          <Text
+            variant="hint"
+            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+            align="center"
+            style={styles.duration}
+          >
             {formatDuration(pay.paidSeconds)} paid{breakText}
           </Text>
-          <Text variant="hint">{formatTime(getEffectiveEnd(shift, now), state)}</Text>
+          <Text variant="hint" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+            {formatTime(getEffectiveEnd(shift, now), state)}
+          </Text>
         </View>
       </View>
       {(pay.segments.length > 0 || shift.note !== '') && (

@@ -9,6 +9,9 @@ import { Backdrop, useFadeStyle } from './Backdrop';
 import { Overlay } from './Overlay';
 import { useScreenReaderFocus } from './useScreenReaderFocus';
 
+/** The buttons stay in view while the message scrolls, so their size is limited. */
+const MAX_FONT_SCALE = 1.4;
+
 export interface DialogOptions<Choice> {
   title: string;
   message?: string;
@@ -47,9 +50,14 @@ function DialogPanel<Choice>({
   return (
     <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <Animated.View role="alertdialog" aria-label={title} style={[styles.panel, fadeStyle]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
           <View ref={labelsRef} accessible style={styles.labels}>
-            <Text variant="statistic" role="heading" align="center">
+            <Text
+              variant="statistic"
+              role="heading"
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {title}
             </Text>
             {message ? (
@@ -58,18 +66,24 @@ function DialogPanel<Choice>({
               </Text>
             ) : null}
           </View>
-          {actions.map(({ label, value, variant }, index) => (
-            <Button
-              key={label}
-              label={label}
-              variant={variant ?? (index === 0 ? 'primary' : 'tinted')}
-              onPress={() => onChoose(value)}
-            />
-          ))}
-          {cancelLabel !== null && (
-            <Button label={cancelLabel} variant="text" onPress={() => onChoose(null)} />
-          )}
         </ScrollView>
+        {actions.map(({ label, value, variant }, index) => (
+          <Button
+            key={label}
+            label={label}
+            variant={variant ?? (index === 0 ? 'primary' : 'tinted')}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            onPress={() => onChoose(value)}
+          />
+        ))}
+        {cancelLabel !== null && (
+          <Button
+            label={cancelLabel}
+            variant="text"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            onPress={() => onChoose(null)}
+          />
+        )}
       </Animated.View>
     </View>
   );
@@ -87,12 +101,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 360,
+    gap: spacing.sm,
+    padding: spacing.lg,
     borderRadius: radii.hero,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.sm, padding: spacing.lg },
+  scrollView: { flexGrow: 0 },
   labels: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
 }));
