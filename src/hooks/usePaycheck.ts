@@ -5,19 +5,24 @@ import {
   selectPaycheck,
   selectToday,
 } from '../store/selectors/paycheckSelectors';
-import { getPeriodOfDate } from '../store/selectors/periodSelectors';
+import { getPeriodOfDate, selectPeriodOfShift } from '../store/selectors/periodSelectors';
 import { selectRunningShift } from '../store/selectors/shiftSelectors';
 import { useNow } from './useNow';
 import { useScreenState } from './useScreenState';
 
 /**
  * The paycheck of the period that contains `date`, or of the current period. It updates every
- * second while a shift runs, so call it in the component that shows the figures.
+ * second while a shift runs in it, so call it in the component that shows the figures.
  */
 export function usePaycheck(date?: CalendarDate) {
   const state = useScreenState();
-  const now = useNow(selectRunningShift(state) ? 'second' : 'minute');
-  const period = date ? getPeriodOfDate(state.payRules, date) : selectCurrentPeriod(state, now);
+  const runningShift = selectRunningShift(state);
+  const requestedPeriod = date ? getPeriodOfDate(state.payRules, date) : undefined;
+  const isLive =
+    runningShift !== undefined &&
+    (requestedPeriod === undefined || requestedPeriod === selectPeriodOfShift(state, runningShift));
+  const now = useNow(isLive ? 'second' : 'minute');
+  const period = requestedPeriod ?? selectCurrentPeriod(state, now);
   return {
     state,
     now,

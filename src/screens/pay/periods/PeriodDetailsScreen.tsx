@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShiftRow } from '../../../components/ShiftRow';
 import { formatMoney } from '../../../domain/money/moneyText';
 import { groupByWorkweek } from '../../../domain/pay/periodPay';
+import type { ShiftPay } from '../../../domain/pay/shiftPay';
 import { formatDuration } from '../../../domain/time/durationText';
 import { formatDateRange } from '../../../domain/time/timeText';
 import { usePaycheck } from '../../../hooks/usePaycheck';
 import type { RootScreenProps } from '../../../navigation/routes';
+import type { AppState } from '../../../store/appState';
 import {
   DetailScreen,
   EmptyState,
@@ -18,7 +21,7 @@ import {
 } from '../../../ui';
 import { PaycheckCard } from '../PaycheckCard';
 
-export function PeriodDetailsScreen({ route, navigation }: RootScreenProps<'PeriodDetails'>) {
+export function PeriodDetailsScreen({ route }: RootScreenProps<'PeriodDetails'>) {
   const { date } = route.params;
   const { state, today, paycheck } = usePaycheck(date);
   const workweeks = groupByWorkweek(paycheck.shiftPays, paycheck.period, state.payRules);
@@ -40,12 +43,7 @@ export function PeriodDetailsScreen({ route, navigation }: RootScreenProps<'Peri
               />
             </View>
             {workweek.shiftPays.map(shiftPay => (
-              <ShiftRow
-                key={shiftPay.shift.id}
-                shiftPay={shiftPay}
-                display={state}
-                onPress={() => navigation.navigate('ShiftEdit', { shiftId: shiftPay.shift.id })}
-              />
+              <PeriodShiftRow key={shiftPay.shift.id} shiftPay={shiftPay} state={state} />
             ))}
           </ListCard>
         </Fragment>
@@ -60,6 +58,22 @@ export function PeriodDetailsScreen({ route, navigation }: RootScreenProps<'Peri
     </DetailScreen>
   );
 }
+
+/** Memoized, so that a tick renders only the running shift's row. */
+const PeriodShiftRow = memo(function PeriodShiftRowContent(props: {
+  shiftPay: ShiftPay;
+  state: AppState;
+}) {
+  const navigation = useNavigation();
+  const shiftId = props.shiftPay.shift.id;
+  return (
+    <ShiftRow
+      shiftPay={props.shiftPay}
+      display={props.state}
+      onPress={() => navigation.navigate('ShiftEdit', { shiftId })}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   subtotals: { paddingVertical: spacing.md },
