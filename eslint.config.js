@@ -44,10 +44,6 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'build/', 'coverage/', 'screenshots/', 'vendor/'] },
   ...reactNativeConfig,
   {
-    // The project has no Flow types, and these two rules use an API that ESLint 9 removed.
-    rules: { 'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off' },
-  },
-  {
     files: ['*.config.js', '{bench,dev,scripts,test}/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },

@@ -66,6 +66,16 @@ test('the prompt to check the pay schedule stays dismissed', async () => {
   expectNoText(/^When are you paid\?/);
 });
 
+test('notifications turned on during a shift schedule "Still working?"', async () => {
+  const app = await renderApp({
+    data: buildAppData(),
+    notifications: { permission: 'undetermined' },
+  });
+  await pressButton('Start');
+  await pressButton('Turn on');
+  expect(app.services.notifications.getScheduled()).toMatchObject([{ title: 'Still working?' }]);
+});
+
 describe('while running', () => {
   test('the segment and its rate change at the night window', async () => {
     await renderRunning({ now: '2027-01-14 21:59:59', payRules: NIGHT_RULES });

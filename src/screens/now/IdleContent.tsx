@@ -11,7 +11,7 @@ import { selectNextShift } from '../../store/selectors/shiftSelectors';
 import { HeroCard, Icon, Span, Text } from '../../ui';
 import { DialButton } from './DialButton';
 import { NextShiftCard } from './NextShiftCard';
-import { PassedShiftBanner, PayScheduleBanner } from './NowBanners';
+import { NotificationOfferBanner, PassedShiftBanner, PayScheduleBanner } from './NowBanners';
 import { PeriodCard } from './PeriodCard';
 import { ShortcutHint } from './ShortcutHint';
 
@@ -58,6 +58,7 @@ export function IdleContent() {
       <PeriodCard />
       <PassedShiftBanner state={state} now={now} />
       <PayScheduleBanner />
+      {state.preferences.isPayScheduleConfirmed && <NotificationOfferBanner />}
       {!state.deviceState.hasUsedShortcut && <ShortcutHint />}
     </>
   );

@@ -47,7 +47,7 @@ export function PassedShiftBanner({ state, now }: { state: AppState; now: Instan
   ) : null;
 }
 
-/** Offered during a shift rather than at Start, which stays one tap. */
+/** A banner rather than a prompt at Start, which stays one tap. */
 export function NotificationOfferBanner() {
   const shouldOffer = useAppState(selectShouldOfferNotifications);
   const { requestNotificationPermission, postponeNotifications } = useActions();
@@ -55,7 +55,7 @@ export function NotificationOfferBanner() {
   return shouldOffer ? (
     <Banner
       icon={Bell}
-      message="Get a notification if you forget to end your shift."
+      message="Get a notification if you forget to end a shift."
       action={{ label: 'Turn on', onPress: () => requestNotificationPermission() }}
       onDismiss={async () => reportError(await postponeNotifications())}
     />

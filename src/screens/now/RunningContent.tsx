@@ -35,8 +35,8 @@ export function RunningContent({ shift, onFinishTimeNeeded }: RunningContentProp
           message={`Your planned ${shift.plannedBreakMinutes} min break comes off at the end.`}
         />
       )}
-      <NotificationOfferBanner />
       <PeriodCard />
+      <NotificationOfferBanner />
       <PayScheduleBanner />
     </>
   );

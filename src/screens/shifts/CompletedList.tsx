@@ -47,8 +47,8 @@ export function CompletedList({ state, onDelete }: CompletedListProps) {
           />
         );
       }}
-      renderShift={shift => {
-        const shiftPay = selectCompletedShiftPay(state, shift);
+      renderShift={(shift, { period }) => {
+        const shiftPay = selectCompletedShiftPay(state, shift, period);
         return (
           shiftPay && <SwipeableShiftRow shiftPay={shiftPay} state={state} onDelete={onDelete} />
         );

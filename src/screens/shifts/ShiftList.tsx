@@ -12,12 +12,19 @@ export interface ShiftSection {
 
 type ListItem<Section> =
   | { type: 'header'; key: string; section: Section }
-  | { type: 'shift'; key: string; shift: Shift; isFirst: boolean; isLast: boolean };
+  | {
+      type: 'shift';
+      key: string;
+      section: Section;
+      shift: Shift;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
 interface ShiftListProps<Section extends ShiftSection> {
   sections: Section[];
   renderHeader: (section: Section) => ReactElement;
-  renderShift: (shift: Shift) => ReactNode;
+  renderShift: (shift: Shift, section: Section) => ReactNode;
   banner?: ReactElement;
   emptyState: ReactElement;
 }
@@ -28,6 +35,7 @@ function flattenSections<Section extends ShiftSection>(sections: Section[]): Lis
     ...section.shifts.map((shift, index) => ({
       type: 'shift' as const,
       key: shift.id,
+      section,
       shift,
       isFirst: index === 0,
       isLast: index === section.shifts.length - 1,
@@ -54,7 +62,7 @@ export function ShiftList<Section extends ShiftSection>(props: ShiftListProps<Se
           <View style={styles.header}>{renderHeader(item.section)}</View>
         ) : (
           <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
-            {renderShift(item.shift)}
+            {renderShift(item.shift, item.section)}
           </CardSlice>
         )
       }

@@ -57,10 +57,12 @@ export function selectPeriodOfShift({ payRules }: PayData, shift: Shift): PayPer
 }
 
 /** Undefined unless `shift` is stored and completed. */
-export function selectCompletedShiftPay(data: PayData, shift: Shift): ShiftPay | undefined {
-  return selectPeriodPay(data, selectPeriodOfShift(data, shift)).shiftPays.find(
-    shiftPay => shiftPay.shift.id === shift.id,
-  );
+export function selectCompletedShiftPay(
+  data: PayData,
+  shift: Shift,
+  period = selectPeriodOfShift(data, shift),
+): ShiftPay | undefined {
+  return selectPeriodPay(data, period).shiftPays.find(shiftPay => shiftPay.shift.id === shift.id);
 }
 
 const groupMonthByPeriod = weakMapMemoize((payRules: PayRules, month: readonly Shift[]) => {
