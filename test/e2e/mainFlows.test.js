@@ -71,6 +71,28 @@ test('a swiped shift is deleted, and Undo brings it back for good', async () => 
   await expectVisible(app.page.getByLabel('$320.00, Gross so far'));
 });
 
+test('the row that follows two swiped ones is whole, and opens on a tap', async () => {
+  const earlierShift = buildTestShift('2027-01-11 09:00', '2027-01-11 13:00');
+  const app = await openPreview({ data: buildAppData({ shifts: [earlierShift, ...shifts] }), now });
+  await app.openTab('Shifts');
+  await app.swipeLeft(/^Wed, Jan 13/);
+  await expectVisible(app.getText('Shift deleted'));
+  await app.swipeLeft(/^Tue, Jan 12/);
+  await expectVisible(app.getText('4h · $80.00'));
+
+  await app.pressButton(/^Mon, Jan 11/);
+
+  await expectVisible(app.getText('Total for 4h'));
+});
+
+test('a double tap on End shift leaves the summary open', async () => {
+  const runningShift = buildTestShift(now - HOUR, null);
+  const app = await openPreview({ data: buildAppData({ shifts: [runningShift] }), now });
+  await app.page.getByRole('button', { name: 'End shift' }).dblclick({ delay: 60 });
+  await app.pressButton('Add note');
+  await expectVisible(app.getText('Shift note'));
+});
+
 test('a logged shift is there after a reload', async () => {
   const app = await openPreview({ data: buildAppData(), now });
   await app.openTab('Shifts');
@@ -89,7 +111,9 @@ test('tax settings typed key by key are there after a reload', async () => {
   const app = await openPreview({ data: buildAppData(), now });
   await app.openTab('Settings');
   await app.pressButton(/^Take-Home Estimate/);
-  await app.fillField('Dependents amount', '');
+  await app.page.getByRole('textbox', { name: 'Dependents amount' }).focus();
+  // The browser selects the field's text on a timer, which would select the first keys instead.
+  await app.page.waitForFunction(() => document.getSelection().toString() === '0.00');
   await app.page.keyboard.type('2,600');
   await expectVisible(app.getText('$1,472.06'));
 
