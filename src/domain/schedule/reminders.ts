@@ -2,12 +2,11 @@ import { LONG_SHIFT_SECONDS } from '../entities/limits';
 import type { Shift } from '../entities/shift';
 import type { Instant } from '../time/instant';
 import {
-  formatRelativeDate,
+  formatRelativeDateOfInstant,
   formatTime,
   formatTimeRange,
   type TimeDisplay,
 } from '../time/timeText';
-import { getLocalDate } from '../time/zonedTime';
 
 export interface ScheduledNotification {
   id: string;
@@ -32,10 +31,7 @@ function buildReminder(
   triggerAt: Instant,
   display: TimeDisplay,
 ): ScheduledNotification {
-  const dateText = formatRelativeDate(
-    getLocalDate(shift.start, display.timeZone),
-    getLocalDate(triggerAt, display.timeZone),
-  );
+  const dateText = formatRelativeDateOfInstant(shift.start, triggerAt, display.timeZone);
   return {
     id: getReminderId(shift),
     triggerAt,

@@ -72,7 +72,7 @@ function getApplicableBreakMinutes(shift: Shift, end: Instant): number {
 export function completeShift(runningShift: Shift, end: Instant): Shift {
   const shift = closeRecordedBreaks({ ...runningShift, state: 'completed', end }, end);
   const plannedBreakMinutes = getApplicableBreakMinutes(shift, end);
-  // A recorded break that rounds to no minutes was a slip, and does not replace the planned one.
+  // A recorded break that rounds to 0 minutes is accidental, and does not replace the planned one.
   return shift.breakMinutes === 0 && plannedBreakMinutes > 0
     ? { ...shift, breakMinutes: plannedBreakMinutes, breaks: [] }
     : shift;

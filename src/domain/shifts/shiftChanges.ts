@@ -1,4 +1,4 @@
-import type { RecordedBreak, Shift, ShiftState } from '../entities/shift';
+import { isEarningShift, type RecordedBreak, type Shift, type ShiftState } from '../entities/shift';
 import { SECONDS_PER_DAY, SECONDS_PER_MINUTE, type Instant, type Interval } from '../time/instant';
 import { closeRecordedBreaks } from './breaks';
 import { completeShift } from './lifecycle';
@@ -69,7 +69,7 @@ export function applyShiftChanges(shift: Shift, changes: ShiftChanges): Shift {
   } = changes;
   const editedShift = { ...applyTimes(shift, changes), state, rateOverrideCents, note };
   // Once a shift has run, reminderAt still refers to its schedule, which Discard can restore.
-  const isPlanned = state === 'scheduled' || state === 'skipped';
+  const isPlanned = !isEarningShift(editedShift);
   return {
     ...editedShift,
     ...(breakMinutes !== undefined && { breakMinutes, breaks: [] }),

@@ -1,5 +1,5 @@
 import type { AppData } from '../entities/appData';
-import { buildShift, isEarningShift, type Shift } from '../entities/shift';
+import { buildShift, hasPassed, isEarningShift, type Shift } from '../entities/shift';
 import { addDays, type CalendarDate } from '../time/calendarDate';
 import { SECONDS_PER_MINUTE, type Instant } from '../time/instant';
 import { getLocalDate, getLocalTime, toInstant } from '../time/zonedTime';
@@ -50,10 +50,10 @@ export function suggestShift(
   }
 
   function isSuitable(shift: Shift): boolean {
-    const isTaken = listOverlappingShifts(shift, shiftsByMonth, now).some(
+    const hasOverlap = listOverlappingShifts(shift, shiftsByMonth, now).some(
       other => isEarningShift(other) || other.state === state,
     );
-    return !isTaken && (isScheduled ? shift.start > now : (shift.end ?? now) <= now);
+    return !hasOverlap && (isScheduled ? shift.start > now : hasPassed(shift, now));
   }
 
   const today = getLocalDate(now, timeZone);

@@ -3,11 +3,7 @@ import type { TaxSettings } from '../entities/taxSettings';
 import { scaleCents, type Cents } from '../money/cents';
 import { SECONDS_PER_HOUR } from '../time/instant';
 import { toPaystubLines, type Paystub, type PaystubLine } from './paystubLines';
-import {
-  findMisflaggedDeduction,
-  listSuggestions,
-  type SettingSuggestion,
-} from './paystubSuggestions';
+import { explainDifferences, type SettingSuggestion } from './paystubSuggestions';
 import { estimateWithholding, type Estimate, type TaxContext } from './withholding';
 
 export type Adjustments = Partial<Pick<TaxSettings, 'extraFederalPerCheck' | 'extraStatePerCheck'>>;
@@ -61,13 +57,12 @@ export function comparePaystub(
     return { estimated, differences, adjustments: {}, suggestions: [] };
   }
 
-  const suggestions = listSuggestions(paystub, estimate, context);
+  const { suggestions, misflaggedDeduction } = explainDifferences(paystub, estimate, context);
   const isStateExplained = suggestions.some(({ changes }) => changes.coloradoOn);
   const adjustments = findAdjustments(
     isStateExplained ? { ...paystub, state: null } : paystub,
     estimate,
   );
-  const misflaggedDeduction = findMisflaggedDeduction(paystub, estimate, context);
   return { estimated, differences, adjustments, suggestions, misflaggedDeduction };
 }
 

@@ -110,7 +110,7 @@ function suggestForRemainder(
 }
 
 /** The deduction whose "Reduces FICA" switch, if flipped, gives the paystub's Medicare. */
-export function findMisflaggedDeduction(
+function findMisflaggedDeduction(
   { medicare }: Paystub,
   estimate: Estimate,
   context: TaxContext,
@@ -130,16 +130,18 @@ export function findMisflaggedDeduction(
   });
 }
 
-export function listSuggestions(
+/** What, other than an adjustment, explains the differences between `paystub` and `estimate`. */
+export function explainDifferences(
   paystub: Paystub,
   estimate: Estimate,
   context: TaxContext,
-): SettingSuggestion[] {
-  // FAMLI depends on FICA wages, so the remainder means little until those are right.
-  const areFicaWagesRight = findMisflaggedDeduction(paystub, estimate, context) === undefined;
-  return [
+): { suggestions: SettingSuggestion[]; misflaggedDeduction?: PreTaxDeduction } {
+  const misflaggedDeduction = findMisflaggedDeduction(paystub, estimate, context);
+  const suggestions = [
     suggestSocialSecurity(paystub, estimate, context),
     suggestStateSetting(paystub, estimate, context),
-    areFicaWagesRight ? suggestForRemainder(paystub, estimate, context) : null,
+    // FAMLI depends on FICA wages, so the remainder is unreliable until those are correct.
+    misflaggedDeduction ? null : suggestForRemainder(paystub, estimate, context),
   ].filter(suggestion => suggestion !== null);
+  return { suggestions, misflaggedDeduction };
 }

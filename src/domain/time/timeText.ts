@@ -76,3 +76,12 @@ export function formatDateOfInstant(instant: Instant, display: TimeDisplay): str
 export function formatWeekday(weekday: number, form: 'long' | 'short' = 'long'): string {
   return form === 'long' ? moment.weekdays(weekday) : moment.weekdaysShort(weekday);
 }
+
+/** The date of `instant` as seen at `now`: "today", "tomorrow", "yesterday" or "Thu, Jan 14". */
+export function formatRelativeDateOfInstant(
+  instant: Instant,
+  now: Instant,
+  timeZone: string,
+): string {
+  return formatRelativeDate(getLocalDate(instant, timeZone), getLocalDate(now, timeZone));
+}

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Command } from '../../domain/entities/command';
-import { formatRelativeDate, formatTime } from '../../domain/time/timeText';
-import { getLocalDate } from '../../domain/time/zonedTime';
+import { formatRelativeDateOfInstant, formatTime } from '../../domain/time/timeText';
 import { useAppDependencies } from '../../hooks/appContext';
 import { useActions } from '../../hooks/useActions';
 import { useAppState } from '../../hooks/useAppState';
@@ -43,9 +42,10 @@ function useStaleCommandDialog() {
   const askAboutCommand = useEffectEvent(async ({ commandId, type, requestedAt }: Command) => {
     const state = store.getState();
     const verb = type === 'startShift' ? 'Start' : 'End';
-    const dateText = formatRelativeDate(
-      getLocalDate(requestedAt, state.timeZone),
-      getLocalDate(services.clock.getNow(), state.timeZone),
+    const dateText = formatRelativeDateOfInstant(
+      requestedAt,
+      services.clock.getNow(),
+      state.timeZone,
     );
     const isConfirmed = await showDialog({
       title: `${verb} your shift at ${formatTime(requestedAt, state)}?`,

@@ -6,7 +6,7 @@ import { formatMoney } from '../../domain/money/moneyText';
 import { calculateDraftPay } from '../../domain/pay/draftPay';
 import { completeShift, findClockProblem, suggestFinishTime } from '../../domain/shifts/lifecycle';
 import { changeEndDate, changeEndTime } from '../../domain/shifts/shiftTimes';
-import { findShiftError } from '../../domain/shifts/validateShift';
+import { findShiftError, hasNewFutureEnd } from '../../domain/shifts/validateShift';
 import { formatDuration } from '../../domain/time/durationText';
 import { formatDateOfInstant, formatTime } from '../../domain/time/timeText';
 import { useActions } from '../../hooks/useActions';
@@ -44,7 +44,9 @@ function FinishTimeForm({ shift, onClose, onEnded }: FinishTimeProps & { shift: 
   // With the clock set back, the true finish time is in the phone's future.
   const allowsFutureEnd = findClockProblem(shift, now) === 'beforeStart';
   const futureError =
-    times.end > now && !allowsFutureEnd ? ({ code: 'endsInFuture' } as const) : null;
+    !allowsFutureEnd && hasNewFutureEnd(draft, shift, now)
+      ? ({ code: 'endsInFuture' } as const)
+      : null;
   const error = findShiftError(draft, state.shiftsByMonth, now) ?? futureError;
   const pay = error ? null : calculateDraftPay(draft, state, now);
 

@@ -3,7 +3,7 @@ import { DateBadge } from '../../components/DateBadge';
 import { getEffectiveEnd, type Shift } from '../../domain/entities/shift';
 import { formatDuration } from '../../domain/time/durationText';
 import { floorToMinute, SECONDS_PER_HOUR, type Instant } from '../../domain/time/instant';
-import { formatRelativeDate, formatTimeRange } from '../../domain/time/timeText';
+import { formatRelativeDateOfInstant, formatTimeRange } from '../../domain/time/timeText';
 import { getLocalDate } from '../../domain/time/zonedTime';
 import type { AppState } from '../../store/appState';
 import { ListCard, Row } from '../../ui';
@@ -17,7 +17,7 @@ function describeStart(start: Instant, now: Instant, timeZone: string): string {
   }
   return secondsUntilStart < COUNTDOWN_SECONDS
     ? `Next shift in ${formatDuration(secondsUntilStart)}`
-    : `Next shift ${formatRelativeDate(getLocalDate(start, timeZone), getLocalDate(now, timeZone))}`;
+    : `Next shift ${formatRelativeDateOfInstant(start, now, timeZone)}`;
 }
 
 export function NextShiftCard(props: { shift: Shift; state: AppState; now: Instant }) {

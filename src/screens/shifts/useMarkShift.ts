@@ -16,7 +16,7 @@ export function useMarkShift() {
     shiftId: string,
     state: keyof typeof CONFIRMATIONS,
   ): Promise<Result<unknown> | null> => {
-    // The next passed shift slides under the finger, where a double tap would answer it too.
+    // The next row moves to the same position, so a double tap would mark that shift too.
     if (Math.abs(Date.now() - lastMarkedAtMs.current) < DOUBLE_TAP_MS) {
       return null;
     }

@@ -10,6 +10,7 @@ import {
   REPLAYED_COMMAND_REPLY,
   STALE_COMMAND_REPLY,
 } from '../../domain/system/voiceReplies';
+import type { Instant } from '../../domain/time/instant';
 import type { ActionContext } from '../actionContext';
 import { toFailure } from '../actionRunner';
 import type { AppState } from '../appState';
@@ -33,7 +34,7 @@ function applyShiftCommand(context: ActionContext, command: Command): Promise<Re
     : endShift(context, { at, expectedShiftId });
 }
 
-function needsConfirmation(state: AppState, command: Command, now: number): boolean {
+function needsConfirmation(state: AppState, command: Command, now: Instant): boolean {
   // An End that follows an unconfirmed Start waits with it; answering "no shift" would lose it.
   const followsStaleStart =
     command.type === 'endShift' &&
@@ -42,7 +43,7 @@ function needsConfirmation(state: AppState, command: Command, now: number): bool
   return followsStaleStart || now - command.requestedAt > MAX_COMMAND_AGE_SECONDS;
 }
 
-function buildSuccessReply(state: AppState, shift: Shift, now: number): string {
+function buildSuccessReply(state: AppState, shift: Shift, now: Instant): string {
   if (shift.state === 'running') {
     return buildStartedReply(shift, state);
   }

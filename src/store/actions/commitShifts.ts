@@ -24,7 +24,7 @@ export function commitShiftUpdate(context: ActionContext, update: ShiftUpdate): 
   });
 }
 
-/** Stores `shift` in the place of `previousShift`, without checking its times. */
+/** Stores `shift`, replacing `previousShift`, without checking its times. */
 export async function commitShift(
   context: ActionContext,
   shift: Shift,

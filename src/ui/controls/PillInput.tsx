@@ -49,7 +49,7 @@ export function PillInput({
             aria-hidden
             variant="bodyStrong"
             numberOfLines={1}
-            style={[styles.sizingText, isFocused && styles.roomForNextDigit]}
+            style={[styles.sizingText, isFocused && styles.focusedSizingText]}
           >
             {(props.value || props.placeholder || '0').replace(/ /g, NO_BREAK_SPACE)}
           </Text>
@@ -85,8 +85,8 @@ const CURSOR_WIDTH = 2;
 
 const styles = StyleSheet.create({
   sizingText: { opacity: 0, paddingRight: CURSOR_WIDTH },
-  // The sizing text follows each keystroke one render later.
-  roomForNextDigit: { paddingRight: spacing.md },
+  // Reserves one digit's width, because the sizing text follows a keystroke one render later.
+  focusedSizingText: { paddingRight: spacing.md },
   input: { position: 'absolute', width: '100%', height: '100%', fontFamily: fonts.semiBold },
   suffix: { marginLeft: spacing.xxs },
 });

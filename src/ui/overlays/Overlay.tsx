@@ -76,14 +76,14 @@ export function Overlay({ isOpen, onRequestClose, children }: OverlayProps) {
         style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
       >
         {children}
-        <DoubleTapShield />
+        <DoubleTapBlocker />
       </View>
     </Portal>
   );
 }
 
-/** Absorbs the second half of a double tap, which would hit whatever has just opened under it. */
-function DoubleTapShield() {
+/** Blocks the second tap of a double tap, which would press a control of the new overlay. */
+function DoubleTapBlocker() {
   const [isActive, setIsActive] = useState(true);
   useEffect(() => {
     const timeout = setTimeout(() => setIsActive(false), DOUBLE_TAP_MS);
