@@ -27,6 +27,18 @@ export default [
     steps: createNavigationSteps('Settings', 'Pay Rules'),
   },
   {
+    name: 'launch-recovery',
+    data: buildAppData(),
+    async steps(app) {
+      // Every amount is formatted with padStart, so the Pay tab throws while it renders.
+      await app.page.evaluate('delete String.prototype.padStart');
+      await app.openTab('Pay');
+      await app.getText('Something went wrong').waitFor();
+      await app.page.evaluate('String.prototype.padStart = function () { return String(this); }');
+      app.errors.length = 0;
+    },
+  },
+  {
     name: 'launch-write-failure',
     data: buildAppData(),
     settings: { isWriteFailing: true },
